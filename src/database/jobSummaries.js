@@ -1,0 +1,59 @@
+import {splitSearchTerms} from '../domain/searchText';
+
+const FILTER_CONDITIONS = {
+  status: 'jobs.status = ?',
+  tankId: 'jobs.tank_id = ?',
+  propertyId: 'properties.id = ?',
+  clientId: 'clients.id = ?',
+  fromDate: 'jobs.work_date >= ?',
+  toDate: 'jobs.work_date <= ?',
+};
+
+const SEARCH_CONDITION = `instr(
+  COALESCE(jobs.report_number, '') || char(10) || tanks.search_key || char(10) ||
+  properties.search_key || char(10) || clients.search_key, ?) > 0`;
+
+const JOB_SOURCE = `jobs
+  JOIN tanks ON tanks.id = jobs.tank_id
+  JOIN properties ON properties.id = tanks.property_id
+  JOIN clients ON clients.id = properties.client_id`;
+
+function createConditions({query = '', isOpen = false, ...fields}) {
+  const names = Object.keys(fields).filter(name => fields[name]);
+  const terms = splitSearchTerms(query);
+  const conditions = [
+    isOpen ? `jobs.status IN ('draft', 'in_progress')` : '1',
+    ...names.map(name => FILTER_CONDITIONS[name]),
+    ...terms.map(() => SEARCH_CONDITION),
+  ];
+  return {
+    sql: conditions.join(' AND '),
+    parameters: [...names.map(name => fields[name]), ...terms],
+  };
+}
+
+/**
+ * Returns jobs for lists, newest first. `filter` may hold `status`, `isOpen`,
+ * `tankId`, `propertyId`, `clientId`, `fromDate`, `toDate` and `query`.
+ */
+export function selectJobSummaries(
+  database,
+  filter,
+  {limit = -1, offset = 0} = {},
+) {
+  const {sql, parameters} = createConditions(filter);
+  return database.selectAll(
+    `SELECT jobs.id, jobs.status, jobs.work_date, jobs.report_number, jobs.updated_at,
+      jobs.tank_id, tanks.kind AS tank_kind, tanks.name AS tank_name,
+      properties.id AS property_id, properties.name AS property_name, clients.name AS client_name,
+      (SELECT COUNT(*) FROM step_photos WHERE job_id = jobs.id) AS photo_count,
+      (SELECT COUNT(*) FROM defects WHERE job_id = jobs.id) AS defect_count,
+      (SELECT file_path FROM step_photos WHERE job_id = jobs.id
+        ORDER BY sort_order DESC LIMIT 1) AS cover_path
+    FROM ${JOB_SOURCE}
+    WHERE ${sql}
+    ORDER BY jobs.work_date DESC, jobs.rowid DESC
+    LIMIT CAST(? AS INTEGER) OFFSET CAST(? AS INTEGER)`,
+    [...parameters, limit, offset],
+  );
+}

@@ -1,0 +1,58 @@
+import {createSearchKey} from '../domain/searchText';
+import {deleteRows, insertRows, selectRow, updateRows} from './rows';
+
+export const RECORD_TABLES = {
+  client: 'clients',
+  property: 'properties',
+  tank: 'tanks',
+  worker: 'workers',
+  training: 'trainings',
+  equipment: 'equipment',
+  inspection: 'equipment_inspections',
+  chemical: 'chemicals',
+  registration: 'registrations',
+};
+
+const SEARCH_FIELDS = {
+  client: ['name', 'contact'],
+  property: ['name', 'location'],
+  tank: ['name'],
+  worker: ['name', 'certificateNo'],
+  equipment: ['name', 'serial'],
+  chemical: ['name', 'lot'],
+};
+
+function addSearchKey(type, record) {
+  const texts = SEARCH_FIELDS[type]?.map(name => record[name]);
+  return texts ? {...record, searchKey: createSearchKey(texts)} : record;
+}
+
+export function selectRecord(database, type, id) {
+  return selectRow(database, RECORD_TABLES[type], {id});
+}
+
+export function insertRecords(database, type, records) {
+  return insertRows(
+    database,
+    RECORD_TABLES[type],
+    records.map(record => addSearchKey(type, record)),
+  );
+}
+
+/** `fields` holds every field of the type's schema. */
+export function updateRecord(database, type, id, fields) {
+  return updateRows(
+    database,
+    RECORD_TABLES[type],
+    {id},
+    addSearchKey(type, fields),
+  );
+}
+
+export function updateArchivedAt(database, type, id, archivedAt) {
+  return updateRows(database, RECORD_TABLES[type], {id}, {archivedAt});
+}
+
+export function deleteRecord(database, type, id) {
+  return deleteRows(database, RECORD_TABLES[type], {id});
+}

@@ -1,0 +1,10 @@
+import {STEPS} from './enums';
+
+/** Returns the steps without a photo, in the fixed order. */
+export function listMissingSteps(photos) {
+  return STEPS.filter(step => !photos.some(photo => photo.step === step));
+}
+
+export function getStepNumber(step) {
+  return STEPS.indexOf(step) + 1;
+}

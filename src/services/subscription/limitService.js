@@ -1,0 +1,30 @@
+import {selectLimitedCounts} from '../../database/recordCounts';
+import {AppError} from '../../domain/AppError';
+import {getLimits} from '../../domain/limits';
+
+/** The one place that enforces the free limits. */
+export function createLimitService({database}) {
+  let limits = getLimits({isPro: false, hasSubscribed: false});
+
+  return {
+    setEntitlement(entitlement) {
+      limits = getLimits(entitlement);
+    },
+
+    getCounts: () => selectLimitedCounts(database),
+
+    /** Runs `work(transaction)`, and rolls it back if it raises a count past its limit. */
+    runLimitedTransaction: work =>
+      database.runTransaction(async transaction => {
+        const initialCounts = await selectLimitedCounts(transaction);
+        const result = await work(transaction);
+        const counts = await selectLimitedCounts(transaction);
+        for (const [type, limit] of Object.entries(limits)) {
+          if (counts[type] > limit && counts[type] > initialCounts[type]) {
+            throw new AppError('limit_reached', {type, limit});
+          }
+        }
+        return result;
+      }),
+  };
+}
