@@ -1,0 +1,87 @@
+import {createHash} from 'node:crypto';
+import {constants, createReadStream, existsSync} from 'node:fs';
+import fs from 'node:fs/promises';
+import {join} from 'node:path';
+import {pipeline} from 'node:stream/promises';
+import {assertPathMissing} from './support/paths';
+
+function assertEncoding(encoding) {
+  if (encoding !== 'utf8' && encoding !== 'base64') {
+    throw new Error(`encoding is ${encoding}; expected 'utf8' or 'base64'`);
+  }
+}
+
+async function describeEntry(directory, name) {
+  const stats = await fs.stat(join(directory, name));
+  return {
+    name,
+    isDirectory: stats.isDirectory(),
+    byteSize: stats.size,
+    modifiedAt: Math.floor(stats.mtimeMs),
+  };
+}
+
+export function createFakeFileSystem({storage}) {
+  return {
+    documentsDirectory: storage.documentsDirectory,
+    cacheDirectory: storage.cacheDirectory,
+    setFreeByteCount: storage.setFreeByteCount,
+
+    getFreeByteCount: async () => storage.getFreeByteCount(),
+    getFileUri: path => `file://${path}`,
+    exists: async path => existsSync(path),
+    getFileSize: async path => (await fs.stat(path)).size,
+
+    async makeDirectory(path) {
+      await fs.mkdir(path, {recursive: true});
+    },
+
+    async hashFile(path) {
+      const hash = createHash('sha256');
+      await pipeline(createReadStream(path), hash);
+      return hash.digest('hex');
+    },
+
+    async listDirectory(path) {
+      const names = await fs.readdir(path);
+      return Promise.all([...names].map(name => describeEntry(path, name)));
+    },
+
+    async moveFile(sourcePath, targetPath) {
+      assertPathMissing(targetPath);
+      await fs.rename(sourcePath, targetPath);
+    },
+
+    async copyFile(sourcePath, targetPath) {
+      await fs.copyFile(sourcePath, targetPath, constants.COPYFILE_EXCL);
+      storage.allocateSpace(targetPath);
+    },
+
+    async deletePath(path) {
+      storage.releaseSpace(path);
+      await fs.rm(path, {recursive: true, force: true});
+    },
+
+    async readFile(path, encoding) {
+      assertEncoding(encoding);
+      return fs.readFile(path, encoding);
+    },
+
+    async readFileHead(path, byteCount) {
+      const file = await fs.open(path);
+      try {
+        const {buffer, bytesRead} = await file.read(Buffer.alloc(byteCount));
+        return buffer.toString('base64', 0, bytesRead);
+      } finally {
+        await file.close();
+      }
+    },
+
+    async writeFile(path, text, encoding) {
+      assertEncoding(encoding);
+      storage.releaseSpace(path);
+      await fs.writeFile(path, text, encoding);
+      storage.allocateSpace(path);
+    },
+  };
+}
