@@ -57,3 +57,14 @@ export function selectJobSummaries(
     [...parameters, limit, offset],
   );
 }
+
+/** Returns the id of the job last worked on, else of the first draft that is due by `today`. */
+export async function selectCurrentJobId(database, today) {
+  const job = await database.selectOne(
+    `SELECT id FROM jobs
+    WHERE status IN ('draft', 'in_progress') AND (status = 'in_progress' OR work_date <= ?)
+    ORDER BY status = 'in_progress' DESC, updated_at DESC, rowid LIMIT 1`,
+    [today],
+  );
+  return job?.id ?? null;
+}

@@ -19,6 +19,7 @@ export async function createPersistStorage(database) {
     getItem: async key => (await selectRow(database, 'items', {key}))?.value,
     setItem: (key, value) =>
       insertRows(database, 'items', [{key, value}], {shouldReplace: true}),
+    close: database.close,
     removeItem: key => deleteRows(database, 'items', {key}),
   };
 }

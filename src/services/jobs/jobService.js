@@ -4,7 +4,10 @@ import {
   selectJobSubjects,
 } from '../../database/jobRecord';
 import {selectScopeContents} from '../../database/jobScopes';
-import {selectJobSummaries} from '../../database/jobSummaries';
+import {
+  selectCurrentJobId,
+  selectJobSummaries,
+} from '../../database/jobSummaries';
 import {allocateReportNumber} from '../../database/reportNumbers';
 import {deleteRows, updateRows} from '../../database/rows';
 import {AppError} from '../../domain/AppError';
@@ -101,6 +104,14 @@ export function createJobService({adapters, database, paths, photoStore}) {
     deleteJob,
     getJob: jobId =>
       database.runExclusive(executor => selectJobRecord(executor, jobId)),
+    getCurrentJob: () =>
+      database.runExclusive(async executor => {
+        const jobId = await selectCurrentJobId(
+          executor,
+          toDate(clock.getNow()),
+        );
+        return jobId && selectJobRecord(executor, jobId);
+      }),
     listJobs: (filter, page) => selectJobSummaries(database, filter, page),
   };
 }

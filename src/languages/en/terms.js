@@ -1,0 +1,66 @@
+// The trade's terms, keyed by enum value. The screens, report and CSV share them.
+export default {
+  terms: {
+    step: {
+      before_cleaning: 'Before cleaning',
+      draining: 'Draining',
+      sediment_removal: 'Sediment removal',
+      interior_washing: 'Interior washing',
+      first_disinfection: 'First disinfection',
+      rewash: 'Rewash',
+      finishing_disinfection: 'Finishing disinfection',
+      final_wash: 'Final wash',
+      refill: 'Refill',
+      after_cleaning: 'After cleaning',
+      accessory_inspection: 'Accessory inspection',
+    },
+    safetyItem: {
+      ventilation: 'Ventilation running',
+      oxygen: 'Oxygen measured',
+      ladder: 'Ladder and scaffold checked',
+      lifeline: 'Safety belt and lifeline',
+      pump_power: 'Pump power isolated',
+      protective_gear: 'Protective gear worn',
+      no_acid_mixing: 'No mixing with acidic cleaners',
+      heat_illness: 'Heat-illness measures',
+      outage_notice: 'Water outage notice given',
+    },
+    tankKind: {receiving: 'Receiving tank', elevated: 'Elevated tank'},
+    point: {
+      receiving: 'Receiving tank',
+      elevated: 'Elevated tank',
+      tap_end: 'Farthest tap',
+    },
+    stage: {
+      first_disinfection: 'First disinfection',
+      finishing_disinfection: 'Finishing disinfection',
+      other: 'Other use',
+    },
+    chlorineType: {free: 'Free chlorine', combined: 'Combined chlorine'},
+    verdict: {
+      pass: 'Pass (≥ {{threshold}} mg/L)',
+      fail: 'Fail (< {{threshold}} mg/L)',
+      not_measured: 'Not measured',
+      not_applicable: 'Not applicable',
+    },
+    waterField: {
+      chlorineMgL: 'Residual chlorine',
+      colour: 'Colour',
+      turbidity: 'Turbidity',
+      odour: 'Odour',
+      taste: 'Taste',
+    },
+    sensoryResult: {normal: 'Normal', abnormal: 'Abnormal'},
+    severity: {urgent: 'Urgent', repair: 'Needs repair', monitor: 'Monitor'},
+    jobStatus: {
+      draft: 'Draft',
+      in_progress: 'In progress',
+      completed: 'Completed',
+    },
+    role: {supervisor: 'Supervisor', worker: 'Worker'},
+    chemicalKind: {disinfectant: 'Disinfectant', reagent: 'Reagent'},
+    timeUnknown: 'Time unknown',
+    nationalStandardNote:
+      'The national standard after cleaning (MHLW Notice No. 119) is 0.2 mg/L free or 1.5 mg/L combined chlorine.',
+  },
+};

@@ -1,0 +1,25 @@
+import backup from './backup';
+import common from './common';
+import deadlines from './deadlines';
+import jobs from './jobs';
+import photos from './photos';
+import registers from './registers';
+import report from './report';
+import settings from './settings';
+import subscription from './subscription';
+import terms from './terms';
+import transfer from './transfer';
+
+export default [
+  common,
+  terms,
+  registers,
+  deadlines,
+  settings,
+  jobs,
+  photos,
+  report,
+  backup,
+  subscription,
+  transfer,
+];

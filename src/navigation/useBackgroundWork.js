@@ -1,0 +1,2 @@
+/** Work that runs for as long as the app does, whichever screen shows. */
+export function useBackgroundWork() {}

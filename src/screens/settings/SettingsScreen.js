@@ -1,0 +1,8 @@
+import {TabHeader} from '../../components/Header';
+import {Screen} from '../../components/Screen';
+import {useText} from '../../languages/useText';
+
+export function SettingsScreen() {
+  const {t} = useText();
+  return <Screen isTab header={<TabHeader title={t('tabs.Settings')} />} />;
+}

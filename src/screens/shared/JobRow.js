@@ -1,0 +1,29 @@
+import {useNavigation} from '@react-navigation/native';
+import {ListRow} from '../../components/ListRow';
+import {useText} from '../../languages/useText';
+import {JOB_STATUS_TONES} from '../../theme/palettes';
+import {Thumbnail} from './Thumbnail';
+
+/** Opens the job of a summary. The default texts name its property, tank and date. */
+export function JobRow({job, title = job.propertyName, subtitle}) {
+  const {t, formatDate, formatTank, joinDetails} = useText();
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      leading={<Thumbnail filePath={job.coverPath} />}
+      title={title}
+      subtitle={
+        subtitle ??
+        joinDetails(
+          formatTank({kind: job.tankKind, name: job.tankName}),
+          formatDate(job.workDate),
+        )
+      }
+      badge={{
+        label: t(`terms.jobStatus.${job.status}`),
+        tone: JOB_STATUS_TONES[job.status],
+      }}
+      onPress={() => navigation.navigate('JobWorkspace', {jobId: job.id})}
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import {
+  combineSlices,
+  configureStore,
+  isRejectedWithValue,
+} from '@reduxjs/toolkit';
+import {persistReducer, persistStore} from 'redux-persist';
+import {api} from './api';
+import {entitlementSlice, selectEntitlement} from './entitlementSlice';
+import {preferencesSlice} from './preferencesSlice';
+
+function createErrorMiddleware(onMutationError) {
+  return () => next => action => {
+    if (isRejectedWithValue(action) && action.meta.arg.type === 'mutation') {
+      onMutationError(action.payload);
+    }
+    return next(action);
+  };
+}
+
+/** Resolves the store once the persisted slices are loaded. */
+export async function createStore({services, storage, onMutationError}) {
+  const reducer = persistReducer(
+    // A timeout would replace the stored slices with their initial state.
+    {
+      key: 'root',
+      storage,
+      whitelist: ['preferences', 'entitlement'],
+      timeout: 0,
+    },
+    combineSlices(api, preferencesSlice, entitlementSlice),
+  );
+  const store = configureStore({
+    reducer,
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: {extraArgument: {services}},
+        // Both checks walk every cached list on each action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(api.middleware, createErrorMiddleware(onMutationError)),
+  });
+  store.subscribe(() =>
+    services.limits.setEntitlement(selectEntitlement(store.getState())),
+  );
+  await new Promise(resolve => persistStore(store, null, resolve));
+  return store;
+}
