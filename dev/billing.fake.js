@@ -38,6 +38,10 @@ export function createFakeBilling({storage, clock}) {
   const billing = {
     managementOpenCount: 0,
 
+    get status() {
+      return statusRecord.getValue();
+    },
+
     /** Changes only the given keys: status, delayMs, failure, purchaseOutcome. */
     configure({status, ...changes}) {
       Object.assign(behavior, changes);

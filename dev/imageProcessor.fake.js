@@ -8,7 +8,6 @@ sharp.cache(false);
 export function createFakeImageProcessor({storage}) {
   async function writeJpeg(image, quality) {
     const path = storage.createCachePath('.jpg');
-    // 4:2:0 and the standard Huffman tables give file sizes like a phone's.
     const {width, height} = await image
       .jpeg({quality: Math.max(quality, 1), optimiseCoding: false})
       .toFile(path);

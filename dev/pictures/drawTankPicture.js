@@ -59,7 +59,7 @@ export function drawTankPicture(subject) {
   return `<svg xmlns="http://www.w3.org/2000/svg" width="1600" height="1200" viewBox="${viewBox}">
     ${DEFINITIONS}${drawTank()}
     ${dirt > 0 ? drawWallStains(dirt) + drawSediment(dirt) : ''}
-    ${drawLadder()}${BALL_TAP}${layers.join('')}
+    ${subject === 'defect' ? '' : drawLadder() + BALL_TAP}${layers.join('')}
     <rect x="${x}" y="${y}" width="${width}" height="${height}" fill="url(#vignette)"/>
   </svg>`;
 }

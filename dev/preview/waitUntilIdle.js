@@ -1,0 +1,26 @@
+// Runs in the page. The count of pending remote calls is an attribute, so each call is a mutation too.
+const WAIT_EXPRESSION = `new Promise(resolve => {
+  const startTime = performance.now();
+  let changeTime = startTime;
+  const observer = new MutationObserver(() => (changeTime = performance.now()));
+  observer.observe(document, {subtree: true, childList: true, attributes: true, characterData: true});
+  function checkIdle() {
+    const isLoading =
+      Number(document.documentElement.dataset.pendingCallCount) > 0 ||
+      document.fonts.status === 'loading' ||
+      [...document.images].some(image => !image.complete);
+    const now = performance.now();
+    if (now - changeTime > (isLoading ? 1500 : 150) || now - startTime > 8000) {
+      observer.disconnect();
+      resolve();
+    } else {
+      requestAnimationFrame(checkIdle);
+    }
+  }
+  requestAnimationFrame(checkIdle);
+})`;
+
+/** Resolves once the page has stopped changing, also while a stalled call stays pending. */
+export async function waitUntilIdle(page) {
+  await page.evaluate(WAIT_EXPRESSION);
+}
