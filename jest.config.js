@@ -39,6 +39,7 @@ module.exports = {
       preset: '@react-native/jest-preset',
       testRegex: `${APP_TEST_DIRECTORIES}.*\\.test\\.js$`,
       setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['./__tests__/support/setUpAppTests.js'],
     },
   ],
 };

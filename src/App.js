@@ -32,16 +32,14 @@ function StartedApp() {
   );
 }
 
-function Startup({adapters, i18n, onRetry}) {
+function Startup({adapters, i18n, startOnce, onRetry}) {
   const [{services, store, error}, setStartup] = useState({});
   const context = useMemo(() => ({adapters, services}), [adapters, services]);
   const colorScheme = useColorScheme() === 'light' ? 'light' : 'dark';
 
   useEffect(() => {
-    startApp(adapters, i18n).then(setStartup, startError =>
-      setStartup({error: startError}),
-    );
-  }, [adapters, i18n]);
+    startOnce().then(setStartup, startError => setStartup({error: startError}));
+  }, [startOnce]);
 
   return (
     <AppContext value={context}>
@@ -64,6 +62,16 @@ export function createApp(adapters) {
     resolveLanguage('system', adapters.locale.getLanguageTag()),
   );
 
+  // Android can remount the root component in a running process.
+  let startup = null;
+  function startOnce() {
+    startup ??= startApp(adapters, i18n).catch(error => {
+      startup = null;
+      throw error;
+    });
+    return startup;
+  }
+
   return function App({initialMetrics = initialWindowMetrics}) {
     const [attemptCount, setAttemptCount] = useState(0);
     return (
@@ -74,6 +82,7 @@ export function createApp(adapters) {
               key={attemptCount}
               adapters={adapters}
               i18n={i18n}
+              startOnce={startOnce}
               onRetry={() => setAttemptCount(attemptCount + 1)}
             />
           </I18nextProvider>

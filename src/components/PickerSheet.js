@@ -22,10 +22,12 @@ const getSearchKey = option =>
  * Picks from `options`: `[{id, title, subtitle, badge, searchKey}]`. Each press
  * calls `onSelect(id)`, and closes the sheet unless `isMultiple` is set.
  * `addAction` (`{label, onPress}`) is the row that adds a new option.
+ * `placeholder` shows while `options` is undefined.
  */
 export function PickerSheet({
   title,
   options,
+  placeholder,
   selectedIds = [],
   isMultiple = false,
   isSearchable = false,
@@ -74,29 +76,33 @@ export function PickerSheet({
           <SearchField value={query} onChangeText={setQuery} />
         </View>
       )}
-      <GroupedList
-        sections={[{items: filterBySearch(options, query, getSearchKey)}]}
-        renderRow={renderOption}
-        header={
-          addAction && (
-            <RowGroup>
-              <ListRow
-                icon={Plus}
-                title={addAction.label}
-                titleColor="accent"
-                onPress={addAction.onPress}
-              />
-            </RowGroup>
-          )
-        }
-        empty={
-          query ? (
-            <AppText color="textMuted" style={styles.empty}>
-              {t('common.noMatches', {query})}
-            </AppText>
-          ) : null
-        }
-      />
+      {options ? (
+        <GroupedList
+          sections={[{items: filterBySearch(options, query, getSearchKey)}]}
+          renderRow={renderOption}
+          header={
+            addAction && (
+              <RowGroup>
+                <ListRow
+                  icon={Plus}
+                  title={addAction.label}
+                  titleColor="accent"
+                  onPress={addAction.onPress}
+                />
+              </RowGroup>
+            )
+          }
+          empty={
+            query ? (
+              <AppText color="textMuted" style={styles.empty}>
+                {t('common.noMatches', {query})}
+              </AppText>
+            ) : null
+          }
+        />
+      ) : (
+        placeholder
+      )}
     </Sheet>
   );
 }

@@ -1,5 +1,11 @@
 import {createSearchKey} from '../domain/searchText';
-import {deleteRows, insertRows, selectRow, updateRows} from './rows';
+import {
+  deleteRows,
+  insertRows,
+  selectRow,
+  selectRows,
+  updateRows,
+} from './rows';
 
 export const RECORD_TABLES = {
   client: 'clients',
@@ -29,6 +35,10 @@ function addSearchKey(type, record) {
 
 export function selectRecord(database, type, id) {
   return selectRow(database, RECORD_TABLES[type], {id});
+}
+
+export function selectRecords(database, type, where) {
+  return selectRows(database, RECORD_TABLES[type], where);
 }
 
 export function insertRecords(database, type, records) {

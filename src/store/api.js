@@ -7,9 +7,9 @@ import {createApi} from '@reduxjs/toolkit/query/react';
 export const ALL_TAGS = ['Register', 'Deadline', 'JobList', 'Job', 'Settings'];
 
 // Errors are returned, because a thrown error skips tag invalidation.
-async function callService(useCase, {extra}) {
+async function callService(request, {extra}) {
   try {
-    return {data: (await useCase(extra.services)) ?? null};
+    return {data: (await request(extra.services)) ?? null};
   } catch ({name, message, code, details}) {
     return {error: {name, message, code, details}};
   }
@@ -21,6 +21,7 @@ async function callService(useCase, {extra}) {
  */
 export const api = createApi({
   baseQuery: callService,
+  keepUnusedDataFor: 0,
   tagTypes: ALL_TAGS,
   endpoints: () => ({}),
 });

@@ -31,6 +31,9 @@ export async function createStore({services, storage, onMutationError}) {
   );
   const store = configureStore({
     reducer,
+    // Notifies at once, where the default waits for the next frame.
+    enhancers: getDefaultEnhancers =>
+      getDefaultEnhancers({autoBatch: {type: 'tick'}}),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: {extraArgument: {services}},

@@ -38,6 +38,15 @@ export default {
     crashTitle: 'This screen stopped working',
     crashMessage: 'Everything that you recorded is still saved on this phone.',
     crashAction: 'Back to Home',
+    lot: 'Lot {{lot}}',
+    expires: 'Expires {{date}}',
+    addNew: {
+      client: 'Add new client',
+      property: 'Add new property',
+      tank: 'Add new tank',
+      worker: 'Add new worker',
+      chemical: 'Add new chemical',
+    },
     photoMissing: 'Photo file not found',
   },
   tabs: {

@@ -34,6 +34,15 @@ export default {
     crashTitle: '画面を表示できませんでした',
     crashMessage: '記録した内容は、この端末に保存されています。',
     crashAction: 'ホームに戻る',
+    lot: 'ロット{{lot}}',
+    expires: '使用期限 {{date}}',
+    addNew: {
+      client: '顧客を新規追加',
+      property: '物件を新規追加',
+      tank: '貯水槽を新規追加',
+      worker: '従事者を新規追加',
+      chemical: '薬品を新規追加',
+    },
     photoMissing: '写真ファイルが見つかりません',
   },
   tabs: {

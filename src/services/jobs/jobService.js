@@ -56,6 +56,9 @@ export function createJobService({adapters, database, paths, photoStore}) {
         {id: jobId},
         {
           status: 'completed',
+          endAt:
+            job.endAt ??
+            (job.workDate === toDate(now) ? toTimestamp(now) : null),
           snapshot: JSON.stringify(subjects),
           sealPath: subjects.firm?.sealPath ?? null,
           reportNumber:

@@ -4,6 +4,7 @@ import {
   deleteRecord,
   insertRecords,
   selectRecord,
+  selectRecords,
   updateArchivedAt,
   updateRecord,
 } from '../../database/records';
@@ -25,6 +26,8 @@ export function createRegisterService({
 
   return {
     getRecord: (type, id) => selectRecord(database, type, id),
+
+    listRecords: (type, where) => selectRecords(database, type, where),
 
     listTanks: scope => selectTankSummaries(database, scope),
 

@@ -11,7 +11,10 @@ export function createLimitService({database}) {
       limits = getLimits(entitlement);
     },
 
-    getCounts: () => selectLimitedCounts(database),
+    async isAtLimit(type) {
+      const counts = await selectLimitedCounts(database);
+      return type in limits && counts[type] >= limits[type];
+    },
 
     /** Runs `work(transaction)`, and rolls it back if it raises a count past its limit. */
     runLimitedTransaction: work =>

@@ -1,0 +1,116 @@
+import {useMemo, useState} from 'react';
+import {PickerSheet} from '../../components/PickerSheet';
+import {QueryView} from '../../components/QueryView';
+import {SelectField} from '../../components/SelectField';
+import {useAddRecord} from '../../hooks/useAddRecord';
+import {useText} from '../../languages/useText';
+import {useListRecordsQuery} from '../../store/registersApi';
+
+const SUBTITLE_GETTERS = {
+  client: client => client.contact,
+  property: property => property.location,
+  worker: (worker, {t}) => t(`terms.role.${worker.role}`),
+  chemical: (chemical, {t, formatDate, joinDetails}) =>
+    joinDetails(
+      chemical.lot && t('common.lot', {lot: chemical.lot}),
+      t('common.expires', {date: formatDate(chemical.expiresOn)}),
+    ),
+};
+
+/**
+ * Picks unarchived clients, properties, workers or chemicals whose fields equal
+ * `where`. A record added from its "Add new" row starts with `where` and
+ * `defaults`, and is selected, so the picker stays mounted while it is closed.
+ */
+export function RecordPicker({
+  type,
+  where,
+  defaults,
+  excludedIds,
+  isOpen,
+  ...sheetProps
+}) {
+  const text = useText();
+  const {onSelect, onClose} = sheetProps;
+  const query = useListRecordsQuery({type, where}, {skip: !isOpen});
+  const addRecord = useAddRecord(onSelect);
+  const options = useMemo(
+    () =>
+      query.data
+        ?.filter(
+          record => !record.archivedAt && !excludedIds?.includes(record.id),
+        )
+        .map(record => ({
+          id: record.id,
+          title: record.name,
+          subtitle: SUBTITLE_GETTERS[type](record, text),
+          searchKey: record.searchKey,
+        })),
+    [query.data, excludedIds, type, text],
+  );
+
+  function openRecordForm() {
+    onClose();
+    addRecord(type, {...where, ...defaults});
+  }
+
+  return (
+    isOpen && (
+      <PickerSheet
+        isSearchable
+        options={options}
+        placeholder={<QueryView query={query} />}
+        addAction={{
+          label: text.t(`common.addNew.${type}`),
+          onPress: openRecordForm,
+        }}
+        {...sheetProps}
+      />
+    )
+  );
+}
+
+/** A form field whose `value` is a record id, or an array of ids with `isMultiple`. */
+export function RecordField({
+  type,
+  where,
+  defaults,
+  excludedIds,
+  isMultiple = false,
+  value,
+  onChange,
+  ...fieldProps
+}) {
+  const {joinList} = useText();
+  const [isOpen, setIsOpen] = useState(false);
+  const {data: records = []} = useListRecordsQuery({type, where});
+  const selectedIds = isMultiple ? value : [value];
+  const toggleId = id =>
+    onChange(
+      value.includes(id) ? value.filter(each => each !== id) : [...value, id],
+    );
+  const names = records
+    .filter(record => selectedIds.includes(record.id))
+    .map(record => record.name);
+  return (
+    <>
+      <SelectField
+        valueText={joinList(names)}
+        onPress={() => setIsOpen(true)}
+        {...fieldProps}
+      />
+      <RecordPicker
+        type={type}
+        where={where}
+        defaults={defaults}
+        excludedIds={excludedIds}
+        title={fieldProps.label}
+        isOpen={isOpen}
+        isMultiple={isMultiple}
+        selectedIds={selectedIds}
+        onSelect={isMultiple ? toggleId : onChange}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}
