@@ -1,6 +1,8 @@
 import {launchChromium} from './support/launchChromium';
 
 const TIMEOUT_MS = 60000;
+// Chromium rounds this up to 595 by 842 points; Playwright's 'A4' gives 596 by 843.
+const A4_SIZE = {width: '793px', height: '1122px'};
 
 export function createFakePdf({storage}) {
   let browserPromise = null;
@@ -18,7 +20,7 @@ export function createFakePdf({storage}) {
       await page.setContent(html, {timeout: TIMEOUT_MS});
       await page.pdf({
         path,
-        format: 'A4',
+        ...A4_SIZE,
         preferCSSPageSize: true,
         printBackground: true,
       });

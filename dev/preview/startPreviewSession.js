@@ -29,15 +29,14 @@ export async function startPreviewSession({deviceScaleFactor = 1} = {}) {
     }
   });
 
-  async function applyDisplayControls() {
-    const {theme, width} = phone.getControls();
-    await page.emulateMedia({colorScheme: theme});
+  async function resizeViewport() {
+    const {width} = phone.getControls();
     await page.setViewportSize({width, height: SCREEN_HEIGHTS[width]});
   }
 
   async function restartApp() {
-    i18n = await createI18n(phone.getControls().language);
-    await applyDisplayControls();
+    i18n = createI18n(phone.getControls().language);
+    await resizeViewport();
     const errorCount = pageErrors.length;
     await page.goto(`${server.url}/app.html`, {timeout: LAUNCH_TIMEOUT_MS});
     if (pageErrors.length > errorCount) {
@@ -72,7 +71,7 @@ export async function startPreviewSession({deviceScaleFactor = 1} = {}) {
 
     async setControls(changes) {
       phone.setControls(changes);
-      await applyDisplayControls();
+      await resizeViewport();
     },
 
     /** Answers the file chooser that `performAction` opens. */

@@ -37,6 +37,8 @@ export async function launchChromium() {
       '--disable-gpu',
       '--disable-quic',
       '--disable-sync',
+      // Phones position glyphs without hinting, which changes text widths.
+      '--font-render-hinting=none',
     ],
   });
 }

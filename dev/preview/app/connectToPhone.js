@@ -1,3 +1,5 @@
+import {Appearance} from 'react-native';
+
 /** Opens this page's app process on the server and resolves its remote-call client. */
 export function connectToPhone() {
   const socket = new WebSocket(`ws://${location.host}`);
@@ -33,6 +35,7 @@ export function connectToPhone() {
     const handlers = {
       configuration(configuration) {
         client.configuration = configuration;
+        Appearance.setColorScheme(configuration.theme);
         resolve(client);
       },
       progress: ({id, progress}) =>

@@ -61,7 +61,6 @@ export function PreviewPage() {
           src={isInstalling ? 'about:blank' : '/app.html'}
           width={controls.width}
           height={SCREEN_HEIGHTS[controls.width]}
-          style={{colorScheme: controls.theme}}
         />
       </div>
       <aside>

@@ -25,6 +25,7 @@ body,
 
 * {
   scrollbar-width: none;
+  text-rendering: geometricPrecision;
 }
 
 /* A phone draws no focus ring around a text field. */

@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import {createServices} from '../../../src/services/createServices';
+import {seedSampleFirm} from '../../sample/seedSampleFirm';
 import {
   createPhoneAdapters,
   getPhoneTime,
@@ -33,7 +34,6 @@ export function createDataInstaller({phoneDirectory, seedsDirectory}) {
       await runWithServices(directory, controls, ({adapters, services}) => {
         setAllPermissions(adapters, 'granted');
         setBillingStatus(adapters, 'pro');
-        const {seedSampleFirm} = require('../../sample/seedSampleFirm');
         return seedSampleFirm(services, adapters, {
           language,
           hasLongNames: data === 'longNames',

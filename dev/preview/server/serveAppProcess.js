@@ -11,7 +11,7 @@ export async function serveAppProcess(socket, phone) {
   const sendMessage = message => socket.send(JSON.stringify(message));
 
   function sendConfiguration() {
-    const {clockOffsetMs, language} = phone.getControls();
+    const {clockOffsetMs, language, theme} = phone.getControls();
     sendMessage({
       type: 'configuration',
       methods: REMOTE_METHODS,
@@ -19,6 +19,7 @@ export async function serveAppProcess(socket, phone) {
       cacheDirectory: fileSystem.cacheDirectory,
       languageTag: LANGUAGE_TAGS[language],
       clockOffsetMs,
+      theme,
     });
   }
 
