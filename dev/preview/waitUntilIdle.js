@@ -2,7 +2,11 @@
 const WAIT_EXPRESSION = `new Promise(resolve => {
   const startTime = performance.now();
   let changeTime = startTime;
-  const observer = new MutationObserver(() => (changeTime = performance.now()));
+  let quietFrameCount = 0;
+  const observer = new MutationObserver(() => {
+    changeTime = performance.now();
+    quietFrameCount = 0;
+  });
   observer.observe(document, {subtree: true, childList: true, attributes: true, characterData: true});
   function checkIdle() {
     const isLoading =
@@ -10,7 +14,9 @@ const WAIT_EXPRESSION = `new Promise(resolve => {
       document.fonts.status === 'loading' ||
       [...document.images].some(image => !image.complete);
     const now = performance.now();
-    if (now - changeTime > (isLoading ? 1500 : 150) || now - startTime > 8000) {
+    quietFrameCount += 1;
+    const isQuiet = quietFrameCount > 8 && now - changeTime > (isLoading ? 1500 : 150);
+    if (isQuiet || now - startTime > 8000) {
       observer.disconnect();
       resolve();
     } else {
