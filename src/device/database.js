@@ -25,8 +25,14 @@ function createOpenOptions(path) {
 }
 
 function createConnection(handle) {
+  let isClosed = false;
+
   return {
     async execute(sql, parameters = []) {
+      // The library would hold the statement until the file is opened again.
+      if (isClosed) {
+        throw new Error(`The connection is closed; cannot execute: ${sql}`);
+      }
       const {rows, rowsAffected} = await callWithCallbacks(
         'execute the statement',
         (onSuccess, onError) =>
@@ -35,10 +41,12 @@ function createConnection(handle) {
       return {rows: rows.raw(), rowsAffected};
     },
 
-    close: () =>
-      callWithCallbacks('close the file', (onSuccess, onError) =>
+    async close() {
+      await callWithCallbacks('close the file', (onSuccess, onError) =>
         handle.close(onSuccess, onError),
-      ),
+      );
+      isClosed = true;
+    },
   };
 }
 
