@@ -1,3 +1,5 @@
+import {getPlan} from './entitlement';
+
 export const FREE_LIMITS = {
   property: 3,
   client: 3,
@@ -6,10 +8,13 @@ export const FREE_LIMITS = {
   equipment: 5,
 };
 
+const PLAN_LIMITS = {
+  free: FREE_LIMITS,
+  lapsed: {property: FREE_LIMITS.property},
+  pro: {},
+};
+
 /** Returns the limits that apply to `entitlement`, by record type. */
-export function getLimits({isPro, hasSubscribed}) {
-  if (isPro) {
-    return {};
-  }
-  return hasSubscribed ? {property: FREE_LIMITS.property} : FREE_LIMITS;
+export function getLimits(entitlement) {
+  return PLAN_LIMITS[getPlan(entitlement)];
 }

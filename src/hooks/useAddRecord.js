@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useId} from 'react';
 import {useCreateRecordMutation} from '../store/registersApi';
-import {useServices} from './AppContext';
+import {useLimitGuard} from './useLimitGuard';
 
 /**
  * Returns `addRecord(type, defaults)`, which opens the record form, or the
@@ -9,7 +9,7 @@ import {useServices} from './AppContext';
  */
 export function useAddRecord(onCreated) {
   const navigation = useNavigation();
-  const {limits} = useServices();
+  const ensureRoom = useLimitGuard();
   // The form saves under the same fixedCacheKey, which shares its result.
   const requestKey = useId();
   const [, {data: createdId, reset}] = useCreateRecordMutation({
@@ -28,9 +28,7 @@ export function useAddRecord(onCreated) {
 
   return async function addRecord(type, defaults) {
     const next = {name: 'RecordForm', params: {type, defaults, requestKey}};
-    if (await limits.isAtLimit(type)) {
-      navigation.push('Paywall', {limitType: type, next});
-    } else {
+    if (await ensureRoom(type, next)) {
       navigation.push(next.name, next.params);
     }
   };

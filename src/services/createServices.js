@@ -9,10 +9,12 @@ import {createStepPhotoService} from './photos/stepPhotoService';
 import {createFirmService} from './registers/firmService';
 import {createRegisterService} from './registers/registerService';
 import {createLimitService} from './subscription/limitService';
+import {createSubscriptionService} from './subscription/subscriptionService';
 
 // Each factory receives the context and the services listed before it.
 const SERVICE_FACTORIES = {
   limits: createLimitService,
+  subscription: createSubscriptionService,
   photoStore: createPhotoStore,
   registers: createRegisterService,
   firm: createFirmService,

@@ -1,4 +1,5 @@
 import {createSlice} from '@reduxjs/toolkit';
+import {updateEntitlement} from '../domain/entitlement';
 
 export const entitlementSlice = createSlice({
   name: 'entitlement',
@@ -8,7 +9,12 @@ export const entitlementSlice = createSlice({
     checkedAt: null,
     expiresAt: null,
   },
-  reducers: {},
+  reducers: {
+    receiveStatus: (state, {payload: {status, timeMs}}) =>
+      updateEntitlement(state, status, new Date(timeMs)),
+  },
 });
+
+export const {receiveStatus} = entitlementSlice.actions;
 
 export const selectEntitlement = state => state.entitlement;

@@ -11,6 +11,8 @@ export function createLimitService({database}) {
       limits = getLimits(entitlement);
     },
 
+    getCounts: () => selectLimitedCounts(database),
+
     async isAtLimit(type) {
       const counts = await selectLimitedCounts(database);
       return type in limits && counts[type] >= limits[type];
