@@ -16,7 +16,8 @@ export function isValidDate(text) {
 
 /** Returns local midnight of `date` as a `Date`. */
 export function parseDate(date) {
-  return parseISO(date);
+  // Without an offset this is local time. It is much faster than parseISO.
+  return new Date(`${date}T00:00:00`);
 }
 
 export function toDate(instant) {
@@ -37,12 +38,12 @@ export function getTimePart(timestamp) {
 }
 
 export function shiftDays(date, dayCount) {
-  return toDate(addDays(parseISO(date), dayCount));
+  return toDate(addDays(parseDate(date), dayCount));
 }
 
 /** A day that the target month lacks becomes that month's last day. */
 export function shiftMonths(date, monthCount) {
-  return toDate(addMonths(parseISO(date), monthCount));
+  return toDate(addMonths(parseDate(date), monthCount));
 }
 
 /** Negative when `endDate` precedes `startDate`. */

@@ -1,6 +1,7 @@
 import {Mutex} from 'async-mutex';
 import {getSchemaVersion, migrateDatabase} from '../database/migrations';
 import {openDatabase} from '../database/openDatabase';
+import {createDeadlineService} from './deadlines/deadlineService';
 import {createJobEntryService} from './jobs/jobEntryService';
 import {createJobService} from './jobs/jobService';
 import {createPaths} from './paths';
@@ -18,6 +19,7 @@ const SERVICE_FACTORIES = {
   photoStore: createPhotoStore,
   registers: createRegisterService,
   firm: createFirmService,
+  deadlines: createDeadlineService,
   jobs: createJobService,
   jobEntries: createJobEntryService,
   stepPhotos: createStepPhotoService,

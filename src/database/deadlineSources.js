@@ -1,0 +1,41 @@
+import {selectRecords} from './records';
+import {selectTankSummaries} from './tanks';
+
+async function selectActiveRecords(database, type) {
+  const records = await selectRecords(database, type);
+  return records.filter(record => record.archivedAt === null);
+}
+
+/** `latestInspectedOn` is the later of the entered date and the last logged inspection. */
+function selectActiveEquipment(database) {
+  return database.selectAll(
+    `SELECT id, name, cycle_days,
+      NULLIF(MAX(
+        COALESCE(last_inspected_on, ''),
+        COALESCE((SELECT MAX(date) FROM equipment_inspections
+          WHERE equipment_id = equipment.id), '')
+      ), '') AS latest_inspected_on
+    FROM equipment WHERE archived_at IS NULL ORDER BY rowid`,
+  );
+}
+
+/** A renewal supersedes every earlier registration. */
+function selectCurrentRegistration(database) {
+  return database.selectOne(
+    `SELECT id, expires_on FROM registrations WHERE archived_at IS NULL
+    ORDER BY registered_on DESC, rowid DESC LIMIT 1`,
+  );
+}
+
+/** Returns the input of `calculateDeadlines`, with one statement for each register. */
+export async function selectDeadlineSources(database) {
+  const tanks = await selectTankSummaries(database);
+  return {
+    tanks: tanks.filter(tank => tank.isActive),
+    registration: await selectCurrentRegistration(database),
+    workers: await selectActiveRecords(database, 'worker'),
+    trainings: await selectRecords(database, 'training'),
+    equipment: await selectActiveEquipment(database),
+    chemicals: await selectActiveRecords(database, 'chemical'),
+  };
+}
