@@ -5,6 +5,7 @@ const CHARCOAL = '#222222';
 const CREAM = '#F3EFE0';
 const GREEN = '#25C088';
 const WHITE = '#FFFFFF';
+const BACKGROUND_COLOR = CHARCOAL;
 
 const BODY =
   'M41,33h26a7,7 0 0 1 7,7v28a7,7 0 0 1 -7,7h-26a7,7 0 0 1 -7,-7v-28a7,7 0 0 1 7,-7z';
@@ -38,4 +39,4 @@ const MONOCHROME_LAYERS = [
   })),
 ];
 
-module.exports = {BACKGROUND_COLOR: CHARCOAL, COLOR_LAYERS, MONOCHROME_LAYERS};
+module.exports = {BACKGROUND_COLOR, COLOR_LAYERS, MONOCHROME_LAYERS};
