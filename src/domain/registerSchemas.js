@@ -22,7 +22,16 @@ export const FIRM_SCHEMA = v.object({
   phone: text,
 });
 
-/** The schema of each record type. */
+const TANK_ENTRIES = {
+  kind: requireValue(createChoiceSchema(TANK_KINDS)),
+  name: text,
+  material: text,
+  capacityM3: createNumberSchema({min: 0.01, max: 100000}),
+  dimensions: text,
+  lastCleanedOn: date,
+};
+
+/** The schema of each record type. A site is a tank with a new property and client. */
 export const REGISTER_SCHEMAS = {
   client: v.object({name: requiredText, contact: text, notes}),
   property: v.object({
@@ -32,14 +41,12 @@ export const REGISTER_SCHEMAS = {
     contaminationRisk: v.optional(v.boolean(), false),
     accessNotes: notes,
   }),
-  tank: v.object({
-    propertyId: requiredText,
-    kind: requireValue(createChoiceSchema(TANK_KINDS)),
-    name: text,
-    material: text,
-    capacityM3: createNumberSchema({min: 0.01, max: 100000}),
-    dimensions: text,
-    lastCleanedOn: date,
+  tank: v.object({propertyId: requiredText, ...TANK_ENTRIES}),
+  site: v.object({
+    clientName: requiredText,
+    propertyName: requiredText,
+    location: text,
+    ...TANK_ENTRIES,
   }),
   worker: v.object({
     name: requiredText,
@@ -89,3 +96,26 @@ export const REGISTER_SCHEMAS = {
     ),
   ),
 };
+
+// A deadline counts from each of these dates, so a future one would hide it.
+const PAST_DATE_FIELDS = {
+  tank: 'lastCleanedOn',
+  site: 'lastCleanedOn',
+  worker: 'lastStoolTestOn',
+  equipment: 'lastInspectedOn',
+  inspection: 'date',
+};
+
+/** Returns the schema of `type`, which also refuses a past event dated after `today`. */
+export function createRegisterSchema(type, today) {
+  const fieldName = PAST_DATE_FIELDS[type];
+  if (!fieldName) {
+    return REGISTER_SCHEMAS[type];
+  }
+  const pastDateCheck = v.partialCheck(
+    [[fieldName]],
+    fields => fields[fieldName] === null || fields[fieldName] <= today,
+    encodeIssue('date_in_future'),
+  );
+  return v.pipe(REGISTER_SCHEMAS[type], v.forward(pastDateCheck, [fieldName]));
+}

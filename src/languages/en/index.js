@@ -3,6 +3,7 @@ import common from './common';
 import deadlines from './deadlines';
 import jobs from './jobs';
 import photos from './photos';
+import registerForms from './registerForms';
 import registers from './registers';
 import report from './report';
 import settings from './settings';
@@ -14,6 +15,7 @@ export default [
   common,
   terms,
   registers,
+  registerForms,
   deadlines,
   settings,
   jobs,

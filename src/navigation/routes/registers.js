@@ -1,1 +1,7 @@
-export const REGISTERS_ROUTES = {};
+import {FirmProfileScreen} from '../../screens/registers/FirmProfileScreen';
+import {RecordFormScreen} from '../../screens/registers/RecordFormScreen';
+
+export const REGISTERS_ROUTES = {
+  RecordForm: RecordFormScreen,
+  FirmProfile: FirmProfileScreen,
+};

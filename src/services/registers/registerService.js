@@ -1,5 +1,6 @@
 import {refreshOpenJobCopies} from '../../database/jobRecord';
 import {isJobScope, selectScopeContents} from '../../database/jobScopes';
+import {selectPropertySummaries} from '../../database/properties';
 import {
   deleteRecord,
   insertRecords,
@@ -9,10 +10,11 @@ import {
   updateRecord,
 } from '../../database/records';
 import {selectTankSummaries} from '../../database/tanks';
-import {toTimestamp} from '../../domain/dates';
-import {REGISTER_SCHEMAS} from '../../domain/registerSchemas';
+import {toDate, toTimestamp} from '../../domain/dates';
+import {createRegisterSchema} from '../../domain/registerSchemas';
 import {parseInput} from '../../domain/validation';
 import {createUuid} from '../createUuid';
+import {requireRecord} from '../jobs/jobCreation';
 
 /** Adds, edits, archives and deletes a record of any type in `REGISTER_SCHEMAS`. */
 export function createRegisterService({
@@ -23,47 +25,86 @@ export function createRegisterService({
   limits,
 }) {
   const {clock, fileSystem} = adapters;
+  const getTimestamp = () => toTimestamp(clock.getNow());
+  const parseFields = (type, fields) =>
+    parseInput(createRegisterSchema(type, toDate(clock.getNow())), fields);
+
+  async function insertRecord(transaction, type, fields) {
+    const record = {
+      ...parseFields(type, fields),
+      id: createUuid(),
+      createdAt: getTimestamp(),
+    };
+    await insertRecords(transaction, type, [record]);
+    return record.id;
+  }
+
+  async function insertSite(transaction, fields) {
+    const {clientName, propertyName, location, ...tank} = parseFields(
+      'site',
+      fields,
+    );
+    const clientId = await insertRecord(transaction, 'client', {
+      name: clientName,
+    });
+    const propertyId = await insertRecord(transaction, 'property', {
+      clientId,
+      name: propertyName,
+      location,
+    });
+    return insertRecord(transaction, 'tank', {...tank, propertyId});
+  }
 
   return {
     getRecord: (type, id) => selectRecord(database, type, id),
 
     listRecords: (type, where) => selectRecords(database, type, where),
 
+    listProperties: scope => selectPropertySummaries(database, scope),
+
     listTanks: scope => selectTankSummaries(database, scope),
 
-    /** Resolves the id of the new record. */
+    /** Resolves the id of the new record, which for a site is that of its tank. */
     createRecord: (type, fields) =>
+      limits.runLimitedTransaction(transaction =>
+        type === 'site'
+          ? insertSite(transaction, fields)
+          : insertRecord(transaction, type, fields),
+      ),
+
+    /** Archives the record with `id`, and resolves the id of its replacement. */
+    replaceRecord: (type, id, fields) =>
       limits.runLimitedTransaction(async transaction => {
-        const record = {
-          ...parseInput(REGISTER_SCHEMAS[type], fields),
-          id: createUuid(),
-          createdAt: toTimestamp(clock.getNow()),
-        };
-        await insertRecords(transaction, type, [record]);
-        return record.id;
+        await updateArchivedAt(transaction, type, id, getTimestamp());
+        return insertRecord(transaction, type, fields);
       }),
 
     updateRecord: (type, id, changes) =>
       database.runTransaction(async transaction => {
-        const record = await selectRecord(transaction, type, id);
-        await updateRecord(
-          transaction,
-          type,
-          id,
-          parseInput(REGISTER_SCHEMAS[type], {...record, ...changes}),
-        );
+        const record = await requireRecord(transaction, type, id);
+        const fields = parseFields(type, {...record, ...changes});
+        await updateRecord(transaction, type, id, fields);
         await refreshOpenJobCopies(transaction);
       }),
 
     setArchived: (type, id, isArchived) =>
-      limits.runLimitedTransaction(transaction =>
-        updateArchivedAt(
-          transaction,
-          type,
-          id,
-          isArchived ? toTimestamp(clock.getNow()) : null,
-        ),
-      ),
+      limits.runLimitedTransaction(async transaction => {
+        const archivedAt = isArchived ? getTimestamp() : null;
+        await updateArchivedAt(transaction, type, id, archivedAt);
+      }),
+
+    /** Resolves the number of jobs and photos that deleting the record removes. */
+    async countDependents(type, id) {
+      if (!isJobScope(type)) {
+        return {jobCount: 0, photoCount: 0};
+      }
+      const {jobCount, photoPaths} = await selectScopeContents(
+        database,
+        type,
+        id,
+      );
+      return {jobCount, photoCount: photoPaths.length};
+    },
 
     async deleteRecord(type, id) {
       if (!isJobScope(type)) {

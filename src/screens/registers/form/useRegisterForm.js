@@ -1,0 +1,48 @@
+import {valibotResolver} from '@hookform/resolvers/valibot';
+import {useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {useDiscardGuard} from '../../../hooks/useDiscardGuard';
+import {FORM_FIELDS} from './formFields';
+
+const TEXT_INPUTS = [undefined, 'notes', 'number', 'phone'];
+
+function toFormValue({input}, value) {
+  return TEXT_INPUTS.includes(input) ? String(value ?? '') : (value ?? null);
+}
+
+/**
+ * The state of a form in `FORM_FIELDS`, guarded against losing changes.
+ * `closeForm(navigate)` leaves without that question, and keeps Save disabled
+ * during the transition so that a second tap cannot add a duplicate.
+ */
+export function useRegisterForm({formName, schema, initialValues}) {
+  const fields = FORM_FIELDS[formName];
+  const [isClosing, setIsClosing] = useState(false);
+  const form = useForm({
+    mode: 'onTouched',
+    resolver: valibotResolver(schema),
+    defaultValues: {
+      ...initialValues,
+      ...Object.fromEntries(
+        fields.map(field => [
+          field.name,
+          toFormValue(field, initialValues?.[field.name]),
+        ]),
+      ),
+    },
+  });
+  const {isDirty, isSubmitting, isSubmitted, errors} = form.formState;
+  const allowLeaving = useDiscardGuard(isDirty);
+
+  return {
+    form,
+    fields,
+    isBusy: isSubmitting || isClosing,
+    hasErrors: isSubmitted && Object.keys(errors).length > 0,
+    closeForm(navigate) {
+      setIsClosing(true);
+      allowLeaving();
+      navigate();
+    },
+  };
+}
