@@ -1,10 +1,16 @@
 import {Mutex} from 'async-mutex';
 import {getSchemaVersion, migrateDatabase} from '../database/migrations';
 import {openDatabase} from '../database/openDatabase';
+import {createBackupStatusService} from './backup/backupStatusService';
 import {createDeadlineService} from './deadlines/deadlineService';
+import {createArchiveQueue} from './files/archiveQueue';
+import {createExportFileService} from './files/exportFileService';
 import {createJobEntryService} from './jobs/jobEntryService';
 import {createJobService} from './jobs/jobService';
 import {createPaths} from './paths';
+import {createImageFiles} from './photos/imageFiles';
+import {createPhotoService} from './photos/photoService';
+import {createPhotoSources} from './photos/photoSources';
 import {createPhotoStore} from './photos/photoStore';
 import {createStepPhotoService} from './photos/stepPhotoService';
 import {createFirmService} from './registers/firmService';
@@ -15,14 +21,20 @@ import {createSubscriptionService} from './subscription/subscriptionService';
 // Each factory receives the context and the services listed before it.
 const SERVICE_FACTORIES = {
   limits: createLimitService,
+  archiveQueue: createArchiveQueue,
+  exportFiles: createExportFileService,
   subscription: createSubscriptionService,
+  imageFiles: createImageFiles,
   photoStore: createPhotoStore,
+  photoSources: createPhotoSources,
+  photos: createPhotoService,
   registers: createRegisterService,
   firm: createFirmService,
   deadlines: createDeadlineService,
   jobs: createJobService,
   jobEntries: createJobEntryService,
   stepPhotos: createStepPhotoService,
+  backupStatus: createBackupStatusService,
 };
 
 async function openRecordsDatabase(adapters, paths) {
