@@ -1,3 +1,4 @@
+import {TANK_KINDS} from '../domain/enums';
 import {splitSearchTerms} from '../domain/searchText';
 
 const FILTER_CONDITIONS = {
@@ -7,6 +8,8 @@ const FILTER_CONDITIONS = {
   clientId: 'clients.id = ?',
   fromDate: 'jobs.work_date >= ?',
   toDate: 'jobs.work_date <= ?',
+  workDate: 'jobs.work_date = ?',
+  afterJobId: `(jobs.work_date, jobs.rowid) < (SELECT work_date, rowid FROM jobs WHERE id = ?)`,
 };
 
 const SEARCH_CONDITION = `instr(
@@ -34,7 +37,8 @@ function createConditions({query = '', isOpen = false, ...fields}) {
 
 /**
  * Returns jobs for lists, newest first. `filter` may hold `status`, `isOpen`,
- * `tankId`, `propertyId`, `clientId`, `fromDate`, `toDate` and `query`.
+ * `tankId`, `propertyId`, `clientId`, `fromDate`, `toDate`, `workDate`, `query`,
+ * and `afterJobId`, the last job of the previous page.
  */
 export function selectJobSummaries(
   database,
@@ -43,7 +47,7 @@ export function selectJobSummaries(
 ) {
   const {sql, parameters} = createConditions(filter);
   return database.selectAll(
-    `SELECT jobs.id, jobs.status, jobs.work_date, jobs.report_number, jobs.updated_at,
+    `SELECT jobs.id, jobs.status, jobs.work_date, jobs.report_number, jobs.revision, jobs.updated_at,
       jobs.tank_id, tanks.kind AS tank_kind, tanks.name AS tank_name,
       properties.id AS property_id, properties.name AS property_name, clients.name AS client_name,
       (SELECT COUNT(*) FROM step_photos WHERE job_id = jobs.id) AS photo_count,
@@ -56,6 +60,18 @@ export function selectJobSummaries(
     LIMIT CAST(? AS INTEGER) OFFSET CAST(? AS INTEGER)`,
     [...parameters, limit, offset],
   );
+}
+
+/** Returns the jobs with the property and work date of `jobId`, receiving tanks first. */
+export async function selectVisitJobs(database, jobId) {
+  const visit = await database.selectOne(
+    `SELECT property_id, work_date FROM jobs JOIN tanks ON tanks.id = tank_id WHERE jobs.id = ?`,
+    [jobId],
+  );
+  const jobs = visit
+    ? (await selectJobSummaries(database, visit)).reverse()
+    : [];
+  return TANK_KINDS.flatMap(kind => jobs.filter(job => job.tankKind === kind));
 }
 
 /** Returns the id of the job last worked on, else of the first draft that is due by `today`. */

@@ -5,8 +5,11 @@ import {createBackupStatusService} from './backup/backupStatusService';
 import {createDeadlineService} from './deadlines/deadlineService';
 import {createArchiveQueue} from './files/archiveQueue';
 import {createExportFileService} from './files/exportFileService';
+import {createJobDetailsService} from './jobs/jobDetailsService';
+import {createJobEditor} from './jobs/jobEditor';
 import {createJobEntryService} from './jobs/jobEntryService';
 import {createJobService} from './jobs/jobService';
+import {createTimerService} from './jobs/timerService';
 import {createPaths} from './paths';
 import {createImageFiles} from './photos/imageFiles';
 import {createPhotoService} from './photos/photoService';
@@ -31,7 +34,10 @@ const SERVICE_FACTORIES = {
   registers: createRegisterService,
   firm: createFirmService,
   deadlines: createDeadlineService,
+  jobEditor: createJobEditor,
   jobs: createJobService,
+  jobDetails: createJobDetailsService,
+  timers: createTimerService,
   jobEntries: createJobEntryService,
   stepPhotos: createStepPhotoService,
   backupStatus: createBackupStatusService,

@@ -47,7 +47,8 @@ export const JOB_STATEMENTS = [
     id TEXT PRIMARY KEY,
     job_id TEXT NOT NULL REFERENCES jobs ON DELETE CASCADE,
     oxygen_pct REAL NOT NULL,
-    measured_at TEXT NOT NULL
+    measured_at TEXT NOT NULL,
+    is_mistyped INTEGER NOT NULL DEFAULT 0
   )`,
   'CREATE INDEX oxygen_readings_by_job ON oxygen_readings (job_id)',
   `CREATE TABLE step_photos (

@@ -1,5 +1,6 @@
+import {selectLastChlorineType} from '../../database/jobHistory';
 import {selectRecord} from '../../database/records';
-import {insertRows, selectRows} from '../../database/rows';
+import {insertRows, selectRows, updateRows} from '../../database/rows';
 import {AppError} from '../../domain/AppError';
 import {DISINFECTION_STAGES, WATER_POINTS} from '../../domain/enums';
 import {createUuid} from '../createUuid';
@@ -12,38 +13,79 @@ export async function requireRecord(transaction, type, id) {
   return record;
 }
 
-async function insertCrew(transaction, jobId, {supervisorId, workerIds}) {
-  const members = [];
-  for (const workerId of new Set([supervisorId, ...workerIds])) {
-    const {name, certificateNo} = await requireRecord(
-      transaction,
-      'worker',
-      workerId,
-    );
-    const role = workerId === supervisorId ? 'supervisor' : 'worker';
-    members.push({
-      id: createUuid(),
-      jobId,
-      workerId,
-      role,
-      name,
-      certificateNo,
-    });
+/** Adds a worker to the crew, with copies that outlive the register record. */
+export async function insertCrewMember(transaction, {jobId, workerId, role}) {
+  const {name, certificateNo} = await requireRecord(
+    transaction,
+    'worker',
+    workerId,
+  );
+  await insertRows(transaction, 'crew_members', [
+    {id: createUuid(), jobId, workerId, role, name, certificateNo},
+  ]);
+}
+
+/** Sets the chemical of a use, with copies that outlive the register record. */
+export async function assignChemical(transaction, {jobId, useId, chemicalId}) {
+  const {name, lot, expiresOn} = await requireRecord(
+    transaction,
+    'chemical',
+    chemicalId,
+  );
+  await updateRows(
+    transaction,
+    'chemical_uses',
+    {id: useId, jobId},
+    {
+      chemicalId,
+      chemicalName: name,
+      chemicalLot: lot,
+      chemicalExpiresOn: expiresOn,
+    },
+  );
+}
+
+async function insertDisinfections(transaction, jobId, chemicalIds) {
+  for (const stage of DISINFECTION_STAGES) {
+    const useId = createUuid();
+    const chemicalId = chemicalIds[stage];
+    await insertRows(transaction, 'chemical_uses', [{id: useId, jobId, stage}]);
+    if (chemicalId) {
+      await assignChemical(transaction, {jobId, useId, chemicalId});
+    }
   }
-  await insertRows(transaction, 'crew_members', members);
+}
+
+async function insertBlankReadings(transaction, jobId, propertyId) {
+  const notApplicableRows = await selectRows(
+    transaction,
+    'not_applicable_points',
+    {propertyId},
+  );
+  for (const point of WATER_POINTS) {
+    const lastType = await selectLastChlorineType(
+      transaction,
+      propertyId,
+      point,
+    );
+    await insertRows(transaction, 'water_readings', [
+      {
+        id: createUuid(),
+        jobId,
+        point,
+        isNotApplicable: notApplicableRows.some(row => row.point === point),
+        chlorineType: lastType ?? 'free',
+      },
+    ]);
+  }
 }
 
 /** Inserts a draft with its crew, two blank disinfections and three blank readings. */
 export async function insertDraftJob(
   transaction,
-  {tank, workDate, crew, timestamp},
+  {tank, workDate, supervisorId, workerIds, chemicalIds, timestamp},
 ) {
   const jobId = createUuid();
-  const notApplicableRows = await selectRows(
-    transaction,
-    'not_applicable_points',
-    {propertyId: tank.propertyId},
-  );
   await insertRows(transaction, 'jobs', [
     {
       id: jobId,
@@ -54,22 +96,11 @@ export async function insertDraftJob(
       updatedAt: timestamp,
     },
   ]);
-  await insertCrew(transaction, jobId, crew);
-  await insertRows(
-    transaction,
-    'chemical_uses',
-    DISINFECTION_STAGES.map(stage => ({id: createUuid(), jobId, stage})),
-  );
-  await insertRows(
-    transaction,
-    'water_readings',
-    WATER_POINTS.map(point => ({
-      id: createUuid(),
-      jobId,
-      point,
-      isNotApplicable: notApplicableRows.some(row => row.point === point),
-      chlorineType: 'free',
-    })),
-  );
+  for (const workerId of new Set([supervisorId, ...workerIds])) {
+    const role = workerId === supervisorId ? 'supervisor' : 'worker';
+    await insertCrewMember(transaction, {jobId, workerId, role});
+  }
+  await insertDisinfections(transaction, jobId, chemicalIds);
+  await insertBlankReadings(transaction, jobId, tank.propertyId);
   return jobId;
 }

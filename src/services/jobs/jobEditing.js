@@ -1,6 +1,13 @@
 import {selectRow, updateRows} from '../../database/rows';
 import {AppError} from '../../domain/AppError';
 import {toDate, toTimestamp} from '../../domain/dates';
+import {isEndBeforeStart} from '../../domain/jobTimes';
+
+export function assertTimeOrder(times) {
+  if (isEndBeforeStart(times)) {
+    throw new AppError('end_before_start', times);
+  }
+}
 
 export async function selectOpenJob(transaction, jobId) {
   const job = await selectRow(transaction, 'jobs', {id: jobId});

@@ -1,3 +1,4 @@
+import {selectLastDefects} from '../../database/jobHistory';
 import {
   refreshOpenJobCopies,
   selectJobRecord,
@@ -7,35 +8,45 @@ import {selectScopeContents} from '../../database/jobScopes';
 import {
   selectCurrentJobId,
   selectJobSummaries,
+  selectVisitJobs,
 } from '../../database/jobSummaries';
 import {allocateReportNumber} from '../../database/reportNumbers';
-import {deleteRows, updateRows} from '../../database/rows';
+import {deleteRows, selectRows, updateRows} from '../../database/rows';
 import {AppError} from '../../domain/AppError';
 import {toDate, toTimestamp} from '../../domain/dates';
 import {TANK_KINDS} from '../../domain/enums';
 import {NEW_JOBS_SCHEMA} from '../../domain/jobSchemas';
+import {getEndAtCompletion} from '../../domain/jobTimes';
 import {parseInput} from '../../domain/validation';
+import {isReadingBlank} from '../../domain/waterReadings';
 import {insertDraftJob, requireRecord} from './jobCreation';
-import {selectOpenJob} from './jobEditing';
+import {assertTimeOrder, selectOpenJob} from './jobEditing';
+import {selectJobProposal} from './jobProposal';
 
 /** The life cycle of a job: create, complete, correct and delete. */
-export function createJobService({adapters, database, paths, photoStore}) {
+export function createJobService({
+  adapters,
+  database,
+  paths,
+  photoStore,
+  jobEditor,
+}) {
   const {clock, fileSystem} = adapters;
 
   /** Creates one draft for each tank, receiving tanks first, and resolves their ids. */
   async function createJobs(input) {
-    const {tankIds, workDate, ...crew} = parseInput(NEW_JOBS_SCHEMA, input);
+    const {tankIds, ...plan} = parseInput(NEW_JOBS_SCHEMA, input);
     const timestamp = toTimestamp(clock.getNow());
     return database.runTransaction(async transaction => {
       const tanks = await Promise.all(
-        tankIds.map(id => requireRecord(transaction, 'tank', id)),
+        [...new Set(tankIds)].map(id => requireRecord(transaction, 'tank', id)),
       );
       const jobIds = [];
       for (const tank of TANK_KINDS.flatMap(kind =>
         tanks.filter(each => each.kind === kind),
       )) {
         jobIds.push(
-          await insertDraftJob(transaction, {tank, workDate, crew, timestamp}),
+          await insertDraftJob(transaction, {tank, timestamp, ...plan}),
         );
       }
       return jobIds;
@@ -49,6 +60,14 @@ export function createJobService({adapters, database, paths, photoStore}) {
       if (job.workDate > toDate(now)) {
         throw new AppError('job_in_future', {workDate: job.workDate});
       }
+      const endAt = getEndAtCompletion(job, now);
+      assertTimeOrder({startAt: job.startAt, endAt});
+      await updateRows(
+        transaction,
+        'chemical_uses',
+        {jobId},
+        {timerStartedAt: null},
+      );
       const subjects = await selectJobSubjects(transaction, job);
       await updateRows(
         transaction,
@@ -56,9 +75,7 @@ export function createJobService({adapters, database, paths, photoStore}) {
         {id: jobId},
         {
           status: 'completed',
-          endAt:
-            job.endAt ??
-            (job.workDate === toDate(now) ? toTimestamp(now) : null),
+          endAt,
           snapshot: JSON.stringify(subjects),
           sealPath: subjects.firm?.sealPath ?? null,
           reportNumber:
@@ -100,13 +117,29 @@ export function createJobService({adapters, database, paths, photoStore}) {
     });
   }
 
+  /** Resolves the water readings that the other jobs of the visit have recorded. */
+  async function listVisitReadings(jobId) {
+    const readings = [];
+    for (const {id, tankKind, tankName} of await selectVisitJobs(
+      database,
+      jobId,
+    )) {
+      const rows =
+        id === jobId
+          ? []
+          : await selectRows(database, 'water_readings', {jobId: id});
+      readings.push(...rows.map(row => ({...row, tankKind, tankName})));
+    }
+    return readings.filter(reading => !isReadingBlank(reading));
+  }
+
   return {
     createJobs,
     completeJob,
     reopenJob,
     deleteJob,
-    getJob: jobId =>
-      database.runExclusive(executor => selectJobRecord(executor, jobId)),
+    listVisitReadings,
+    getJob: jobEditor.readJob,
     getCurrentJob: () =>
       database.runExclusive(async executor => {
         const jobId = await selectCurrentJobId(
@@ -116,5 +149,9 @@ export function createJobService({adapters, database, paths, photoStore}) {
         return jobId && selectJobRecord(executor, jobId);
       }),
     listJobs: (filter, page) => selectJobSummaries(database, filter, page),
+    listVisitJobs: jobId => selectVisitJobs(database, jobId),
+    listLastDefects: scope => selectLastDefects(database, scope),
+    getJobProposal: tankId =>
+      selectJobProposal(database, tankId, toDate(clock.getNow())),
   };
 }

@@ -1,0 +1,14 @@
+export const MIN_OXYGEN_PCT = 18;
+
+export function isLowOxygen(oxygenPct) {
+  return oxygenPct < MIN_OXYGEN_PCT;
+}
+
+/**
+ * True while the last of `oxygenReadings` is low. Only a later reading ends
+ * this; a reading marked `isMistyped` stays on record and still counts.
+ */
+export function hasUnresolvedLowOxygen(oxygenReadings) {
+  const latestReading = oxygenReadings.at(-1);
+  return latestReading !== undefined && isLowOxygen(latestReading.oxygenPct);
+}
