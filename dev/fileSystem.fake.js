@@ -21,6 +21,17 @@ async function describeEntry(directory, name) {
   };
 }
 
+async function readFilePart(path, byteCount, position) {
+  const file = await fs.open(path);
+  try {
+    const buffer = Buffer.alloc(byteCount);
+    const {bytesRead} = await file.read({buffer, position});
+    return buffer.toString('base64', 0, bytesRead);
+  } finally {
+    await file.close();
+  }
+}
+
 export function createFakeFileSystem({storage}) {
   return {
     documentsDirectory: storage.documentsDirectory,
@@ -67,14 +78,11 @@ export function createFakeFileSystem({storage}) {
       return fs.readFile(path, encoding);
     },
 
-    async readFileHead(path, byteCount) {
-      const file = await fs.open(path);
-      try {
-        const {buffer, bytesRead} = await file.read(Buffer.alloc(byteCount));
-        return buffer.toString('base64', 0, bytesRead);
-      } finally {
-        await file.close();
-      }
+    readFileHead: (path, byteCount) => readFilePart(path, byteCount, 0),
+
+    async readFileTail(path, byteCount) {
+      const {size} = await fs.stat(path);
+      return readFilePart(path, byteCount, Math.max(size - byteCount, 0));
     },
 
     async writeFile(path, text, encoding) {

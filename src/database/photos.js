@@ -1,4 +1,16 @@
-import {createPlaceholders, splitIntoBatches} from './rows';
+import {
+  createPlaceholders,
+  selectRow,
+  splitIntoBatches,
+  updateRows,
+} from './rows';
+
+// An owner is `{type, id}`: the row that references a photo.
+const OWNER_REFERENCES = {
+  step: {table: 'step_photos', field: 'filePath'},
+  defect: {table: 'defects', field: 'photoPath'},
+  seal: {table: 'firm_profile', field: 'sealPath'},
+};
 
 const IS_UNREFERENCED = `
   NOT EXISTS (SELECT 1 FROM step_photos WHERE file_path = photos.file_path)
@@ -24,4 +36,23 @@ export function insertStepPhoto(database, {id, jobId, step, filePath}) {
     SELECT ?, ?, ?, ?, COALESCE(MAX(sort_order), 0) + 1 FROM step_photos WHERE job_id = ?`,
     [id, jobId, step, filePath, jobId],
   );
+}
+
+/** Returns the owner's photo, or null. */
+export async function selectOwnedPhoto(database, {type, id}) {
+  const {table, field} = OWNER_REFERENCES[type];
+  const filePath = (await selectRow(database, table, {id}))?.[field];
+  return filePath ? selectRow(database, 'photos', {filePath}) : null;
+}
+
+/** Returns false when the owner does not exist. */
+export async function updateOwnedPhoto(database, {type, id}, filePath) {
+  const {table, field} = OWNER_REFERENCES[type];
+  const {rowsAffected} = await updateRows(
+    database,
+    table,
+    {id},
+    {[field]: filePath},
+  );
+  return rowsAffected > 0;
 }

@@ -28,6 +28,12 @@ export const fileSystem = {
     return size;
   },
 
+  async readFileTail(path, byteCount) {
+    const {size} = await nativeFs.stat(path);
+    const position = Math.max(size - byteCount, 0);
+    return nativeFs.read(path, byteCount, position, 'base64');
+  },
+
   async listDirectory(path) {
     const entries = await nativeFs.readDir(path);
     return entries.map(entry => ({

@@ -8,3 +8,12 @@ export function listMissingSteps(photos) {
 export function getStepNumber(step) {
   return STEPS.indexOf(step) + 1;
 }
+
+/** Returns the first step after `step` that has no photo, or null. */
+export function findNextMissingStep(photos, step) {
+  return (
+    listMissingSteps(photos).find(
+      missingStep => getStepNumber(missingStep) > getStepNumber(step),
+    ) ?? null
+  );
+}

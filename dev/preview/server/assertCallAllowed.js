@@ -54,6 +54,7 @@ const PATH_GETTERS = {
   'fileSystem.moveFile': getBothPaths,
   'fileSystem.readFile': getFirstPath,
   'fileSystem.readFileHead': getFirstPath,
+  'fileSystem.readFileTail': getFirstPath,
   'fileSystem.writeFile': getFirstPath,
   'imageProcessor.cropImage': ({sourcePath}) => [sourcePath],
   'imageProcessor.resizeImage': ({sourcePath}) => [sourcePath],

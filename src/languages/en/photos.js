@@ -1,1 +1,88 @@
-export default {};
+export default {
+  photos: {
+    missing: 'Missing',
+    noPhoto: 'No photo',
+    saving: 'Saving',
+    numberedStep: 'Step {{number}}: {{step}}',
+    shootStep: 'Shoot step {{number}}: {{step}}',
+    nextSegment: 'Next: Chemicals',
+    notSaved: 'Not saved: {{steps}}',
+    notSavedMessage: 'Take the photo again.',
+    takePhoto: 'Take photo',
+    chooseFromLibrary: 'Choose from library',
+    library: 'Library',
+    defectPhoto: 'Defect photo',
+    viewDefectPhoto: 'View the photo of {{description}}',
+    camera: {
+      progress: 'Step {{number}} of {{stepCount}}',
+      chooseStep: 'Choose a step',
+      torch: 'Torch',
+      skip: 'Skip',
+      next: 'Next',
+      finish: 'Done',
+      undo: 'Undo',
+      oneMore: 'One more',
+      savingStep: 'Saving {{step}}',
+      savedStep: '{{step}} saved',
+      lastPhoto: 'View the last photo',
+      overlay: 'Match the before photo',
+      deniedTitle: 'The camera is turned off',
+      deniedMessage:
+        'Allow the camera in your phone’s settings, or use photos from your library.',
+      failedTitle: 'The camera did not start',
+      failedMessage:
+        'Close other apps that use the camera and try again, or use photos from your library.',
+    },
+    viewer: {
+      position: 'Photo {{number}} of {{photoCount}}',
+      previous: 'Previous photo',
+      next: 'Next photo',
+      edit: 'Crop',
+      move: 'Move',
+      moveTitle: 'Move to another step',
+      addPhoto: 'Add a photo to this step',
+      retake: 'Take again',
+      deleteTitle: 'Delete this photo?',
+      deleteMessage: 'It is removed from this job and cannot be recovered.',
+      deleteAction: 'Delete photo',
+      missingMessage:
+        'The record of this photo is kept. A backup that holds the file can restore it.',
+    },
+    editor: {
+      title: 'Crop and rotate',
+      hint: 'Drag a corner to crop. This is optional.',
+      rotate: 'Rotate',
+      reset: 'Reset',
+      keep: 'Use as it is',
+      corner: {
+        topLeft: 'Top left corner',
+        topRight: 'Top right corner',
+        bottomLeft: 'Bottom left corner',
+        bottomRight: 'Bottom right corner',
+      },
+    },
+    seal: {
+      title: 'Seal',
+      hint: 'Printed beside your firm’s name on reports. Use a picture of the seal on white paper.',
+      choose: 'Choose seal image',
+      replace: 'Replace',
+      remove: 'Remove',
+      removeTitle: 'Remove the seal?',
+      removeMessage: 'Completed reports keep the seal that they have.',
+      removeAction: 'Remove seal',
+    },
+  },
+  errors: {
+    capture_failed: 'The camera could not take the photo. Try again.',
+    library_failed: 'The photo library could not be read. Try again.',
+    photo_unreadable:
+      'This file could not be read as a photo. Nothing was saved.',
+    photo_incomplete:
+      'The photo could not be written in full. Nothing was saved. Try again.',
+    photo_missing: 'This photo’s file was not found.',
+    import_incomplete:
+      'Only {{savedCount}} of {{photoCount}} photos were saved. The others could not be read or written.',
+    import_storage_full:
+      'Storage full. Only {{savedCount}} of {{photoCount}} photos were saved. Free some space and add the others again.',
+  },
+};

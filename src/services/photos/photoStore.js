@@ -1,15 +1,15 @@
 import {getDeviceState} from '../../database/keyValues';
 import {deleteUnreferencedPhotos} from '../../database/photos';
-import {insertRows} from '../../database/rows';
+import {insertRows, selectRow} from '../../database/rows';
 import {toDate} from '../../domain/dates';
 import {createUuid} from '../createUuid';
-import {getParentDirectory} from '../paths';
 import {writeWithFreeSpace} from '../storageSpace';
 
 export const PHOTO_GENERATION_KEY = 'photoGeneration';
 const INITIAL_GENERATION = 'initial';
 const STORED_SIZE = {maxEdge: 1600, quality: 80};
-const MAX_PHOTO_BYTE_COUNT = 2 * 1024 * 1024;
+// A new photo never waits behind the thumbnails of a list.
+const STORE_PRIORITY = 1;
 
 /** The sizes of the cached copies. */
 const COPY_SIZES = {
@@ -18,8 +18,15 @@ const COPY_SIZES = {
 };
 
 /** Owns the image files: a file is written before its row and deleted after it. */
-export function createPhotoStore({adapters, database, paths, fileLock}) {
-  const {clock, fileSystem, imageProcessor} = adapters;
+export function createPhotoStore({
+  adapters,
+  database,
+  paths,
+  fileLock,
+  imageFiles,
+}) {
+  const {clock, fileSystem} = adapters;
+  const copyRequestsByPath = new Map();
 
   async function getGeneration() {
     return (
@@ -28,28 +35,16 @@ export function createPhotoStore({adapters, database, paths, fileLock}) {
     );
   }
 
+  async function getGenerationDirectory() {
+    return `${paths.photosDirectory}/${await getGeneration()}`;
+  }
+
   async function getAbsolutePath(filePath) {
-    return `${paths.photosDirectory}/${await getGeneration()}/${filePath}`;
+    return `${await getGenerationDirectory()}/${filePath}`;
   }
 
   function getCopyPath(filePath, sizeName) {
     return `${paths.resizedPhotosDirectory}/${sizeName}/${filePath}`;
-  }
-
-  async function writeResizedImage(options, targetPath) {
-    const image = await imageProcessor.resizeImage(options);
-    await fileSystem.makeDirectory(getParentDirectory(targetPath));
-    await fileSystem.moveFile(image.path, targetPath);
-    return image;
-  }
-
-  async function deleteFiles(filePaths) {
-    for (const filePath of filePaths) {
-      await fileSystem.deletePath(await getAbsolutePath(filePath));
-      for (const sizeName of Object.keys(COPY_SIZES)) {
-        await fileSystem.deletePath(getCopyPath(filePath, sizeName));
-      }
-    }
   }
 
   /**
@@ -57,6 +52,7 @@ export function createPhotoStore({adapters, database, paths, fileLock}) {
    * may have released, then deletes those that no record uses.
    */
   async function commitAndRelease(update) {
+    const directory = await getGenerationDirectory();
     const releasedPaths = await database.runTransaction(async transaction => {
       const candidatePaths = (await update(transaction)) ?? [];
       return deleteUnreferencedPhotos(
@@ -64,8 +60,12 @@ export function createPhotoStore({adapters, database, paths, fileLock}) {
         candidatePaths.filter(Boolean),
       );
     });
-    // The commit stands if a file cannot be deleted; orphan cleanup retries it.
-    await deleteFiles(releasedPaths).catch(() => {});
+    await imageFiles.deleteFiles(
+      releasedPaths.flatMap(filePath => [
+        `${directory}/${filePath}`,
+        ...Object.keys(COPY_SIZES).map(name => getCopyPath(filePath, name)),
+      ]),
+    );
   }
 
   /**
@@ -74,15 +74,15 @@ export function createPhotoStore({adapters, database, paths, fileLock}) {
    */
   async function storePhoto({sourcePath, takenAt, rotation = 0}, attach) {
     const filePath = `${toDate(clock.getNow()).slice(0, 7)}/${createUuid()}.jpg`;
-    const absolutePath = await getAbsolutePath(filePath);
+    const targetPath = await getAbsolutePath(filePath);
+    const {width, height} = await imageFiles.writeResizedImage(
+      {sourcePath, rotation, ...STORED_SIZE},
+      {targetPath, priority: STORE_PRIORITY},
+    );
     try {
-      await writeWithFreeSpace(fileSystem, MAX_PHOTO_BYTE_COUNT, async () => {
-        const {width, height} = await writeResizedImage(
-          {sourcePath, rotation, ...STORED_SIZE},
-          absolutePath,
-        );
-        const byteSize = await fileSystem.getFileSize(absolutePath);
-        const sha256 = await fileSystem.hashFile(absolutePath);
+      await writeWithFreeSpace(fileSystem, 0, async () => {
+        const byteSize = await fileSystem.getFileSize(targetPath);
+        const sha256 = await fileSystem.hashFile(targetPath);
         await commitAndRelease(async transaction => {
           await insertRows(transaction, 'photos', [
             {filePath, byteSize, sha256, width, height, takenAt},
@@ -91,28 +91,60 @@ export function createPhotoStore({adapters, database, paths, fileLock}) {
         });
       });
     } catch (error) {
-      await fileSystem.deletePath(absolutePath);
+      // COMMIT can report a failure after it took effect, and a row needs its file.
+      if (!(await selectRow(database, 'photos', {filePath}))) {
+        await imageFiles.deleteFiles([targetPath]);
+      }
       throw error;
     }
     return filePath;
   }
 
-  /** Returns the path of a cached smaller copy, or null when the photo's file is missing. */
-  async function getResizedPath(filePath, sizeName) {
-    const sourcePath = await getAbsolutePath(filePath);
-    if (!(await fileSystem.exists(sourcePath))) {
+  /** Returns the path of a stored photo, or null when its file is missing or truncated. */
+  async function getIntactPath(filePath) {
+    const path = await getAbsolutePath(filePath);
+    return (await imageFiles.isCompleteJpeg(path)) ? path : null;
+  }
+
+  async function prepareCopy(filePath, sizeName) {
+    const sourcePath = await getIntactPath(filePath);
+    if (!sourcePath) {
       return null;
     }
-    const copyPath = getCopyPath(filePath, sizeName);
-    if (!(await fileSystem.exists(copyPath))) {
-      await writeResizedImage({sourcePath, ...COPY_SIZES[sizeName]}, copyPath);
+    const targetPath = getCopyPath(filePath, sizeName);
+    if (!(await imageFiles.isCompleteJpeg(targetPath))) {
+      await fileSystem.deletePath(targetPath);
+      await imageFiles.writeResizedImage(
+        {sourcePath, ...COPY_SIZES[sizeName]},
+        {targetPath},
+      );
+      // The photo may have been deleted while its copy was being written.
+      if (!(await fileSystem.exists(sourcePath))) {
+        await imageFiles.deleteFiles([targetPath]);
+        return null;
+      }
     }
-    return copyPath;
+    return targetPath;
+  }
+
+  /** Like `getIntactPath`, for a cached smaller copy. Concurrent calls share one resize. */
+  function getResizedPath(filePath, sizeName) {
+    const copyPath = getCopyPath(filePath, sizeName);
+    if (!copyRequestsByPath.has(copyPath)) {
+      copyRequestsByPath.set(
+        copyPath,
+        prepareCopy(filePath, sizeName).finally(() =>
+          copyRequestsByPath.delete(copyPath),
+        ),
+      );
+    }
+    return copyRequestsByPath.get(copyPath);
   }
 
   return {
     getGeneration,
     getAbsolutePath,
+    getIntactPath,
     getResizedPath,
     storePhoto: (source, attach) =>
       fileLock.runExclusive(() => storePhoto(source, attach)),
