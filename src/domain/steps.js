@@ -17,3 +17,7 @@ export function findNextMissingStep(photos, step) {
     ) ?? null
   );
 }
+
+export function filterByStep(photos, step) {
+  return photos.filter(photo => photo.step === step);
+}

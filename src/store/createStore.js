@@ -7,6 +7,7 @@ import {persistReducer, persistStore} from 'redux-persist';
 import {api} from './api';
 import {entitlementSlice, selectEntitlement} from './entitlementSlice';
 import {preferencesSlice} from './preferencesSlice';
+import {shotsSlice} from './shotsSlice';
 
 function createErrorMiddleware(onMutationError) {
   return () => next => action => {
@@ -27,7 +28,7 @@ export async function createStore({services, storage, onMutationError}) {
       whitelist: ['preferences', 'entitlement'],
       timeout: 0,
     },
-    combineSlices(api, preferencesSlice, entitlementSlice),
+    combineSlices(api, preferencesSlice, entitlementSlice, shotsSlice),
   );
   const store = configureStore({
     reducer,

@@ -8,6 +8,7 @@ export default {
     nextSegment: 'Next: Chemicals',
     notSaved: 'Not saved: {{steps}}',
     notSavedMessage: 'Take the photo again.',
+    dismiss: 'Dismiss',
     takePhoto: 'Take photo',
     chooseFromLibrary: 'Choose from library',
     library: 'Library',

@@ -8,6 +8,7 @@ export default {
     nextSegment: '次へ：薬品',
     notSaved: '保存できませんでした：{{steps}}',
     notSavedMessage: 'もう一度撮影してください。',
+    dismiss: 'この通知を閉じる',
     takePhoto: '撮影する',
     chooseFromLibrary: 'ライブラリから選ぶ',
     library: 'ライブラリ',

@@ -7,14 +7,16 @@ import {RADII} from '../../theme/metrics';
 import {createStylesHook, useColors} from '../../theme/ThemeContext';
 
 /** A stored photo, or a placeholder when `filePath` is null or its file is missing. */
-export function Thumbnail({filePath, style}) {
+export function Thumbnail({filePath, resizeMode = 'cover', style}) {
   const {t} = useText();
   const styles = useStyles();
   const colors = useColors();
   const uri = useThumbnailUri(filePath);
   return (
     <View style={[styles.frame, style]}>
-      {uri && <Image source={{uri}} resizeMode="cover" style={styles.image} />}
+      {uri && (
+        <Image source={{uri}} resizeMode={resizeMode} style={styles.image} />
+      )}
       {uri === null && (
         <ImageOff
           aria-label={t('common.photoMissing')}
