@@ -20,7 +20,7 @@ const CHLORINE_MG_L = {receiving: 0.4, elevated: 0.3, tap_end: 0.2};
 
 /**
  * Records a job through the services with the fake clock on `workDate`, then
- * restores the clock. Resolves the job's id.
+ * restores the clock. `editJob(jobId)` runs before completion. Resolves the job's id.
  */
 export async function recordSampleJob(services, adapters, options) {
   const {
@@ -33,6 +33,7 @@ export async function recordSampleJob(services, adapters, options) {
     points = Object.keys(CHLORINE_MG_L),
     notes,
     defects = [],
+    editJob,
     isCompleted = true,
   } = options;
   const {clock, camera} = adapters;
@@ -88,6 +89,7 @@ export async function recordSampleJob(services, adapters, options) {
   for (const fields of defects) {
     await jobEntries.addDefect({jobId, fields});
   }
+  await editJob?.(jobId);
   if (isCompleted) {
     setElapsedMinutes(JOB_MINUTES);
     await jobs.completeJob(jobId);

@@ -1,7 +1,11 @@
 import {Mutex} from 'async-mutex';
-import {getSchemaVersion, migrateDatabase} from '../database/migrations';
-import {openDatabase} from '../database/openDatabase';
+import {createBackupPicker} from './backup/backupPicker';
+import {createBackupService} from './backup/backupService';
 import {createBackupStatusService} from './backup/backupStatusService';
+import {createCleanupService} from './backup/cleanupService';
+import {openRecordsDatabase} from './backup/recordsDatabase';
+import {createRecoveryService} from './backup/recoveryService';
+import {createRestoreService} from './backup/restoreService';
 import {createDeadlineService} from './deadlines/deadlineService';
 import {createArchiveQueue} from './files/archiveQueue';
 import {createExportFileService} from './files/exportFileService';
@@ -18,8 +22,10 @@ import {createPhotoStore} from './photos/photoStore';
 import {createStepPhotoService} from './photos/stepPhotoService';
 import {createFirmService} from './registers/firmService';
 import {createRegisterService} from './registers/registerService';
+import {createReportService} from './report/reportService';
 import {createLimitService} from './subscription/limitService';
 import {createSubscriptionService} from './subscription/subscriptionService';
+import {createCsvExportService} from './transfer/csvExportService';
 
 // Each factory receives the context and the services listed before it.
 const SERVICE_FACTORIES = {
@@ -32,6 +38,7 @@ const SERVICE_FACTORIES = {
   photoSources: createPhotoSources,
   photos: createPhotoService,
   registers: createRegisterService,
+  csvExport: createCsvExportService,
   firm: createFirmService,
   deadlines: createDeadlineService,
   jobEditor: createJobEditor,
@@ -40,21 +47,14 @@ const SERVICE_FACTORIES = {
   timers: createTimerService,
   jobEntries: createJobEntryService,
   stepPhotos: createStepPhotoService,
+  reports: createReportService,
+  recovery: createRecoveryService,
   backupStatus: createBackupStatusService,
+  backup: createBackupService,
+  backupPicker: createBackupPicker,
+  restore: createRestoreService,
+  cleanup: createCleanupService,
 };
-
-async function openRecordsDatabase(adapters, paths) {
-  await adapters.fileSystem.makeDirectory(paths.dataDirectory);
-  const database = await openDatabase(adapters.database, paths.recordsDatabase);
-  try {
-    const isNewDatabase = (await getSchemaVersion(database)) === 0;
-    await migrateDatabase(database);
-    return {database, isNewDatabase};
-  } catch (error) {
-    await database.close();
-    throw error;
-  }
-}
 
 /** Opens and migrates the database, and resolves the app's use cases by area. */
 export async function createServices(adapters) {

@@ -1,1 +1,3 @@
-export const REPORT_ROUTES = {};
+import {ReportPreviewScreen} from '../../screens/report/ReportPreviewScreen';
+
+export const REPORT_ROUTES = {ReportPreview: ReportPreviewScreen};
