@@ -7,6 +7,7 @@ import {openRecordsDatabase} from './backup/recordsDatabase';
 import {createRecoveryService} from './backup/recoveryService';
 import {createRestoreService} from './backup/restoreService';
 import {createDeadlineService} from './deadlines/deadlineService';
+import {createReminderService} from './deadlines/reminderService';
 import {createArchiveQueue} from './files/archiveQueue';
 import {createExportFileService} from './files/exportFileService';
 import {createJobDetailsService} from './jobs/jobDetailsService';
@@ -41,6 +42,7 @@ const SERVICE_FACTORIES = {
   csvExport: createCsvExportService,
   firm: createFirmService,
   deadlines: createDeadlineService,
+  reminders: createReminderService,
   jobEditor: createJobEditor,
   jobs: createJobService,
   jobDetails: createJobDetailsService,

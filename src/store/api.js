@@ -3,8 +3,16 @@ import {createApi} from '@reduxjs/toolkit/query/react';
 /**
  * Register: any register record or the firm. Deadline: anything that moves a due
  * date. JobList: lists of jobs. Job: one job, by id. Settings: stored settings.
+ * Reminder: the pending notifications and their permission.
  */
-export const ALL_TAGS = ['Register', 'Deadline', 'JobList', 'Job', 'Settings'];
+export const ALL_TAGS = [
+  'Register',
+  'Deadline',
+  'JobList',
+  'Job',
+  'Settings',
+  'Reminder',
+];
 
 // Errors are returned, because a thrown error skips tag invalidation.
 async function callService(request, {extra}) {

@@ -1,0 +1,38 @@
+import {REQUIRED_TRAINING_MINUTES, toHours} from '../domain/training';
+
+/** Returns the `title` and `detail` that name a deadline. `text` is from `useText`. */
+export function describeDeadline(deadline, {t, formatTank}) {
+  const {deadlineType, name, tankKind, tankName, lot} = deadline;
+  const typeLabel = t(`deadlines.type.${deadlineType}`);
+  switch (deadlineType) {
+    case 'cleaning':
+      return {
+        title: name,
+        detail: formatTank({kind: tankKind, name: tankName}),
+      };
+    case 'registration':
+      return {title: typeLabel, detail: t('deadlines.renewal')};
+    case 'equipment':
+      return {title: name, detail: t('deadlines.inspection')};
+    case 'chemical':
+      return {
+        title: name,
+        detail: lot ? t('common.lot', {lot}) : t('deadlines.expiry'),
+      };
+    default:
+      return {title: typeLabel, detail: name};
+  }
+}
+
+/** Returns the hours that a worker has (`progress`) and lacks (`shortfall`). */
+export function describeTrainingShortfall({trainingMinutes}, {t}) {
+  return {
+    progress: t('deadlines.trainingProgress', {
+      hours: toHours(trainingMinutes),
+      requiredHours: toHours(REQUIRED_TRAINING_MINUTES),
+    }),
+    shortfall: t('deadlines.trainingShortfall', {
+      hours: toHours(REQUIRED_TRAINING_MINUTES - trainingMinutes),
+    }),
+  };
+}
