@@ -1,18 +1,23 @@
+const SCOPE_COLUMNS = {id: 'properties.id', clientId: 'clients.id'};
+
 /**
- * Returns properties with their client's name, in name order. `isActive` is
- * false when the property or its client is archived.
+ * Returns properties in name order, with their client and their number of
+ * unarchived tanks. `scope` may hold `id` or `clientId`.
  */
-export function selectPropertySummaries(database, {clientId} = {}) {
+export function selectPropertySummaries(database, scope = {}) {
+  const conditions = Object.keys(scope).map(
+    name => `${SCOPE_COLUMNS[name]} = ?`,
+  );
   return database.selectAll(
     `SELECT properties.id, properties.name, properties.location, properties.archived_at,
       properties.client_id, clients.name AS client_name,
       properties.search_key || char(10) || clients.search_key AS search_key,
-      COALESCE(properties.archived_at, clients.archived_at) IS NULL AS is_active,
+      clients.archived_at IS NOT NULL AS has_archived_parent,
       (SELECT COUNT(*) FROM tanks
         WHERE property_id = properties.id AND archived_at IS NULL) AS tank_count
     FROM properties JOIN clients ON clients.id = properties.client_id
-    ${clientId ? 'WHERE clients.id = ?' : ''}
+    WHERE ${conditions.join(' AND ') || '1'}
     ORDER BY properties.search_key, properties.rowid`,
-    clientId ? [clientId] : [],
+    Object.values(scope),
   );
 }

@@ -66,3 +66,18 @@ export function updateArchivedAt(database, type, id, archivedAt) {
 export function deleteRecord(database, type, id) {
   return deleteRows(database, RECORD_TABLES[type], {id});
 }
+
+/** Counts the records of each register that are not archived, nor under an archived one. */
+export function selectActiveCounts(database) {
+  const activeProperties = `properties JOIN clients ON clients.id = client_id
+    AND COALESCE(properties.archived_at, clients.archived_at) IS NULL`;
+  return database.selectOne(
+    `SELECT (SELECT COUNT(*) FROM clients WHERE archived_at IS NULL) AS client,
+      (SELECT COUNT(*) FROM ${activeProperties}) AS property,
+      (SELECT COUNT(*) FROM ${activeProperties}
+        JOIN tanks ON property_id = properties.id AND tanks.archived_at IS NULL) AS tank,
+      (SELECT COUNT(*) FROM workers WHERE archived_at IS NULL) AS worker,
+      (SELECT COUNT(*) FROM equipment WHERE archived_at IS NULL) AS equipment,
+      (SELECT COUNT(*) FROM chemicals WHERE archived_at IS NULL) AS chemical`,
+  );
+}

@@ -19,6 +19,7 @@ export function selectTankSummaries(database, scope = {}) {
       clients.id AS client_id, clients.name AS client_name,
       tanks.search_key || char(10) || properties.search_key || char(10) || clients.search_key AS search_key,
       COALESCE(tanks.archived_at, properties.archived_at, clients.archived_at) IS NULL AS is_active,
+      COALESCE(properties.archived_at, clients.archived_at) IS NOT NULL AS has_archived_parent,
       NULLIF(MAX(
         COALESCE(tanks.last_cleaned_on, ''),
         COALESCE((SELECT MAX(work_date) FROM jobs

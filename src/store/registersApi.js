@@ -16,6 +16,7 @@ export const {
   useListRecordsQuery,
   useListPropertiesQuery,
   useListTanksQuery,
+  useCountActiveRecordsQuery,
   useCountDependentsQuery,
   useSaveFirmMutation,
   useCreateRecordMutation,
@@ -50,6 +51,10 @@ export const {
     listTanks: build.query({
       query: scope => services => services.registers.listTanks(scope),
       providesTags: ['Register', 'Deadline'],
+    }),
+    countActiveRecords: build.query({
+      query: () => services => services.registers.countActiveRecords(),
+      providesTags: ['Register'],
     }),
     countDependents: build.query({
       query:

@@ -85,6 +85,7 @@ export default {
       lot: 'Lot number',
       chemicalExpiry: 'Expiry date',
       number: 'Registration number',
+      businessType: 'Business type',
       registeredOn: 'Registration date',
       registrationExpiry: 'Expiry date',
     },
@@ -92,7 +93,7 @@ export default {
       clientName: 'Reports are addressed to this name.',
       contact: 'A person, a phone number or an email address.',
       contaminationRisk:
-        'Chlorine must then reach 0.2 mg/L free or 1.5 mg/L combined.',
+        'Chlorine must reach 0.2 mg/L free or 1.5 mg/L combined.',
       accessNotes: 'Keys, valves and pumps. Shown in the job, never printed.',
       tankName: 'Such as “No. 1”. Add each compartment as its own tank.',
       dimensions: 'Such as 4×3×2 m.',

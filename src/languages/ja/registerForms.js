@@ -84,6 +84,7 @@ export default {
       lot: 'ロット番号',
       chemicalExpiry: '使用期限',
       number: '登録番号',
+      businessType: '登録業種',
       registeredOn: '登録日',
       registrationExpiry: '有効期限',
     },

@@ -4,6 +4,7 @@ import {showSuccessToast} from '../../components/Toasts';
 import {FIRM_SCHEMA} from '../../domain/registerSchemas';
 import {useText} from '../../languages/useText';
 import {useGetFirmQuery, useSaveFirmMutation} from '../../store/registersApi';
+import {SealControl} from '../photos/SealControl';
 import {FormLayout} from './form/FormLayout';
 import {useRegisterForm} from './form/useRegisterForm';
 import {PendingScreen} from './PendingScreen';
@@ -40,7 +41,9 @@ function FirmForm({firm, navigation}) {
       title={t('registers.firm.title')}
       note={t('registers.firm.note')}
       onSave={saveAndClose}>
-      {firm ? null : (
+      {firm ? (
+        <SealControl firm={firm} />
+      ) : (
         <Button
           variant="outline"
           icon={Stamp}

@@ -4,6 +4,7 @@ import {selectPropertySummaries} from '../../database/properties';
 import {
   deleteRecord,
   insertRecords,
+  selectActiveCounts,
   selectRecord,
   selectRecords,
   updateArchivedAt,
@@ -63,6 +64,8 @@ export function createRegisterService({
     listProperties: scope => selectPropertySummaries(database, scope),
 
     listTanks: scope => selectTankSummaries(database, scope),
+
+    countActiveRecords: () => selectActiveCounts(database),
 
     /** Resolves the id of the new record, which for a site is that of its tank. */
     createRecord: (type, fields) =>

@@ -15,7 +15,9 @@ export function PropertyField({value, onChange, ...fieldProps}) {
   const options = useMemo(
     () =>
       query.data
-        ?.filter(property => property.isActive)
+        ?.filter(
+          property => !property.archivedAt && !property.hasArchivedParent,
+        )
         .map(({id, name, clientName, searchKey}) => ({
           id,
           title: name,

@@ -1,0 +1,48 @@
+import {useText} from '../../languages/useText';
+import {combineQueries} from '../../store/combineQueries';
+import {useGetRecordQuery} from '../../store/registersApi';
+import {ChemicalDetail} from './detail/ChemicalDetail';
+import {ClientDetail, useClientQueries} from './detail/ClientDetail';
+import {EquipmentDetail, useEquipmentQueries} from './detail/EquipmentDetail';
+import {PropertyDetail, usePropertyQueries} from './detail/PropertyDetail';
+import {RegistrationDetail} from './detail/RegistrationDetail';
+import {TankDetail, useTankQueries} from './detail/TankDetail';
+import {useWorkerQueries, WorkerDetail} from './detail/WorkerDetail';
+import {PendingScreen} from './PendingScreen';
+import {useDeadlineIndex} from './useDeadlineIndex';
+
+function useDeadlineQueries() {
+  return {deadlineIndex: useDeadlineIndex()};
+}
+
+/** `Detail` receives `record` and the data of each query from `useQueries(id)`. */
+const DETAILS = {
+  client: {Detail: ClientDetail, useQueries: useClientQueries},
+  property: {Detail: PropertyDetail, useQueries: usePropertyQueries},
+  tank: {Detail: TankDetail, useQueries: useTankQueries},
+  worker: {Detail: WorkerDetail, useQueries: useWorkerQueries},
+  equipment: {Detail: EquipmentDetail, useQueries: useEquipmentQueries},
+  chemical: {Detail: ChemicalDetail, useQueries: useDeadlineQueries},
+  registration: {Detail: RegistrationDetail, useQueries: useDeadlineQueries},
+};
+
+function RecordDetail({type, id, deadlineType}) {
+  const {t} = useText();
+  const {Detail, useQueries} = DETAILS[type];
+  const record = useGetRecordQuery({type, id});
+  const query = combineQueries({record, ...useQueries(id)});
+  if (query.data?.record) {
+    return <Detail {...query.data} deadlineType={deadlineType} />;
+  }
+  return (
+    <PendingScreen
+      title={t(`registers.title.${type}`)}
+      query={record.data === null ? record : query}
+    />
+  );
+}
+
+export function RecordDetailScreen({route: {params}}) {
+  // Each type calls its own hooks, so another record needs a new instance.
+  return <RecordDetail key={params.id} {...params} />;
+}

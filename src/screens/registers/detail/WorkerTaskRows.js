@@ -1,0 +1,55 @@
+import {useNavigation} from '@react-navigation/native';
+import Award from 'lucide-react-native/icons/award';
+import TestTube from 'lucide-react-native/icons/test-tube';
+import {RowGroup} from '../../../components/Card';
+import {ListRow} from '../../../components/ListRow';
+import {useToday} from '../../../hooks/useToday';
+import {useText} from '../../../languages/useText';
+import {getDueBadge, getDueTone} from '../dueStatus';
+
+/** The task of `DEADLINE_TASKS` that clears each of a worker's dated deadlines. */
+export const WORKER_TASKS = {
+  certificate: 'certificate',
+  stool_test: 'stoolTest',
+};
+
+/** A worker's certificate and stool test. Each row opens the form that renews it. */
+export function WorkerTaskRows({worker, deadlines}) {
+  const text = useText();
+  const {t, formatDate, joinDetails} = text;
+  const navigation = useNavigation();
+  const today = useToday();
+  const {id, certificateNo, certificateExpiry, lastStoolTestOn} = worker;
+
+  function renderRow(deadlineType, icon, subtitle) {
+    const deadline = deadlines.find(each => each.deadlineType === deadlineType);
+    const task = WORKER_TASKS[deadlineType];
+    return (
+      <ListRow
+        icon={icon}
+        tone={deadline ? getDueTone(deadline) : 'neutral'}
+        title={t(`registers.workerDeadlines.${deadlineType}`)}
+        subtitle={subtitle || t('common.notSet')}
+        badge={deadline && getDueBadge(deadline, today, text)}
+        onPress={() =>
+          navigation.push('RecordForm', {type: 'worker', id, task})
+        }
+      />
+    );
+  }
+
+  const certificateText = joinDetails(
+    certificateNo && t('registers.worker.number', {number: certificateNo}),
+    certificateExpiry &&
+      t('registers.validUntil', {date: formatDate(certificateExpiry)}),
+  );
+  const stoolTestText =
+    lastStoolTestOn &&
+    t('registers.worker.lastTested', {date: formatDate(lastStoolTestOn)});
+  return (
+    <RowGroup>
+      {renderRow('certificate', Award, certificateText)}
+      {renderRow('stool_test', TestTube, stoolTestText)}
+    </RowGroup>
+  );
+}

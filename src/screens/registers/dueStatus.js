@@ -1,0 +1,36 @@
+import {isTrainingShortfall} from '../../domain/deadlines';
+import {countAttention} from '../../domain/recordDeadlines';
+import {REQUIRED_TRAINING_MINUTES, toHours} from '../../domain/training';
+import {URGENCY_TONES} from '../../theme/palettes';
+
+/** Red or amber while `deadline` is near, and otherwise the accent. */
+export function getDueTone(deadline) {
+  const tone = URGENCY_TONES[deadline?.urgency] ?? 'neutral';
+  return tone === 'neutral' ? 'accent' : tone;
+}
+
+function getDueLabel(deadline, today, {t, formatTimeLeft}) {
+  if (isTrainingShortfall(deadline)) {
+    const hours = toHours(REQUIRED_TRAINING_MINUTES - deadline.trainingMinutes);
+    return t('registers.hoursShort', {hours});
+  }
+  return deadline.dueOn
+    ? formatTimeLeft(deadline.dueOn, today)
+    : t('registers.noDate');
+}
+
+/** Returns the props of the `Badge` that states `deadline`. */
+export function getDueBadge(deadline, today, text) {
+  return {
+    label: getDueLabel(deadline, today, text),
+    tone: URGENCY_TONES[deadline.urgency],
+  };
+}
+
+/** Returns the props of one `Badge` for each urgency that needs action. */
+export function listAttentionBadges(deadlines, t) {
+  return countAttention(deadlines).map(({urgency, count}) => ({
+    label: t(`registers.attention.${urgency}`, {total: count}),
+    tone: URGENCY_TONES[urgency],
+  }));
+}

@@ -1,0 +1,65 @@
+import {toHours} from '../../domain/training';
+
+function formatDueDate(deadline, {t, formatDate}) {
+  return (
+    deadline?.dueOn && t('registers.dueOn', {date: formatDate(deadline.dueOn)})
+  );
+}
+
+/** Names the deadline that the badge of a worker's row refers to. */
+function formatWorkerDeadline(deadline, {t}) {
+  return deadline.deadlineType === 'training'
+    ? t('registers.trainingHours', {hours: toHours(deadline.trainingMinutes)})
+    : t(`registers.workerDeadlines.${deadline.deadlineType}`);
+}
+
+export function formatCapacity(capacityM3) {
+  return capacityM3 && `${capacityM3} m³`;
+}
+
+/** Each returns `{title, subtitle}` from `(record, text, deadlines)`. */
+export const ROW_TEXTS = {
+  client: (client, {t}) => ({
+    title: client.name,
+    subtitle: t('registers.count.property', {count: client.propertyCount}),
+  }),
+  property: (property, {t, joinDetails}) => ({
+    title: property.name,
+    subtitle: joinDetails(
+      t('registers.count.tank', {count: property.tankCount}),
+      property.showsClient ? property.clientName : property.location,
+    ),
+  }),
+  tank: (tank, text, [deadline]) => ({
+    title: text.formatTank(tank),
+    subtitle: text.joinDetails(
+      formatCapacity(tank.capacityM3),
+      formatDueDate(deadline, text),
+    ),
+  }),
+  worker: (worker, text, [deadline]) => ({
+    title: worker.name,
+    subtitle: text.joinDetails(
+      text.t(`terms.role.${worker.role}`),
+      deadline && formatWorkerDeadline(deadline, text),
+    ),
+  }),
+  equipment: (equipment, text, [deadline]) => ({
+    title: equipment.name,
+    subtitle: text.joinDetails(equipment.serial, formatDueDate(deadline, text)),
+  }),
+  chemical: (chemical, {t, formatDate, joinDetails}) => ({
+    title: chemical.name,
+    subtitle: joinDetails(
+      chemical.lot && t('common.lot', {lot: chemical.lot}),
+      formatDate(chemical.expiresOn),
+    ),
+  }),
+  registration: (registration, {t, formatDate}) => ({
+    title: registration.number,
+    subtitle: t('registers.period', {
+      from: formatDate(registration.registeredOn),
+      to: formatDate(registration.expiresOn),
+    }),
+  }),
+};
