@@ -1,4 +1,5 @@
 import {useEntitlementRefresh} from '../hooks/useEntitlementRefresh';
+import {useFileCleanup} from '../hooks/useFileCleanup';
 import {useReminderPlanning} from '../hooks/useReminders';
 import {useNotificationPresses} from './useNotificationPresses';
 
@@ -7,4 +8,5 @@ export function useBackgroundWork() {
   useEntitlementRefresh();
   useReminderPlanning();
   useNotificationPresses();
+  useFileCleanup();
 }

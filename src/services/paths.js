@@ -5,10 +5,13 @@ export function createPaths({documentsDirectory, cacheDirectory}) {
     recordsDatabase: `${dataDirectory}/records.db`,
     preferencesDatabase: `${dataDirectory}/preferences.db`,
     photosDirectory: `${dataDirectory}/photos`,
-    restoreDirectory: `${dataDirectory}/restore`,
+    stagingDirectory: `${dataDirectory}/staging`,
+    damageMarker: `${dataDirectory}/records.damaged`,
+    setAsideDirectory: `${documentsDirectory}/tankarte-set-aside`,
     resizedPhotosDirectory: `${cacheDirectory}/resized`,
     reportsDirectory: `${cacheDirectory}/reports`,
     exportsDirectory: `${cacheDirectory}/exports`,
+    backupsDirectory: `${cacheDirectory}/backups`,
   };
 }
 

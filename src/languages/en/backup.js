@@ -31,6 +31,8 @@ export default {
       chemicals: 'Chemicals',
     },
     size: 'About {{size}} · {{free}} free on this phone',
+    jobCount_one: '{{count}} job',
+    jobCount_other: '{{count}} jobs',
     create: 'Create backup',
     phase: {
       records: 'Copying records',
@@ -84,8 +86,9 @@ export default {
       replaceDetail: 'Only after every photo has been checked',
     },
     choose: 'Choose backup file',
+    opening: 'Opening the file…',
     chooseAnother: 'Choose another file',
-    madeOn: 'Backup made',
+    madeOn: 'Backup of {{date}}',
     columnPhone: 'This phone',
     columnBackup: 'Backup',
     comparison: '{{label}}: {{phone}} on this phone, {{backup}} in the backup',
@@ -100,13 +103,11 @@ export default {
       'Every record and photo on this phone will be replaced by the backup of {{date}}. This cannot be undone.',
     confirm: 'Replace all data',
     phase: {
-      opening: 'Opening the file',
       extracting: 'Unpacking the backup',
       photos: 'Checking photos',
       replacing: 'Replacing records',
     },
-    failed: 'Nothing was restored',
-    unchanged: 'The data on this phone is unchanged.',
+    failed: 'Not restored. Your data is unchanged.',
     doneTitle: 'Restore complete',
     doneMessage: 'This phone now holds the backup of {{date}}.',
     goHome: 'Go to Home',
@@ -115,7 +116,7 @@ export default {
     title: 'Your records could not be opened',
     unreadable:
       'The file that holds them cannot be read. Nothing has been deleted. Restart the phone, then try again.',
-    details: 'Details',
+    details: 'Details: {{message}}',
     setAside: 'Set aside and start again',
     setAsideHelp:
       'If it still fails, set the file aside and restore your latest backup. The file and its photos stay on this phone.',

@@ -30,6 +30,7 @@ export default {
       chemicals: '薬品',
     },
     size: '約{{size}}・端末の空き容量 {{free}}',
+    jobCount: '作業{{count}}件',
     create: 'バックアップを作成',
     phase: {
       records: '記録をコピー中',
@@ -80,8 +81,9 @@ export default {
       replaceDetail: '全写真を確認してから置き換えます',
     },
     choose: 'バックアップファイルを選択',
+    opening: 'ファイルを読み込み中…',
     chooseAnother: '別のファイルを選択',
-    madeOn: 'バックアップの作成日時',
+    madeOn: '{{date}} 作成',
     columnPhone: 'この端末',
     columnBackup: '復元後',
     comparison: '{{label}}：この端末 {{phone}}、バックアップ {{backup}}',
@@ -95,13 +97,11 @@ export default {
       'この端末の記録と写真はすべて、{{date}}のバックアップに置き換わります。元には戻せません。',
     confirm: 'すべて置き換える',
     phase: {
-      opening: 'ファイルを読み込み中',
       extracting: 'バックアップを展開中',
       photos: '写真を確認中',
       replacing: '記録を置き換え中',
     },
-    failed: '復元できませんでした',
-    unchanged: 'この端末のデータは変更されていません。',
+    failed: '復元できませんでした。データは元のままです。',
     doneTitle: '復元が完了しました',
     doneMessage: '{{date}}のバックアップを復元しました。',
     goHome: 'ホームへ',
@@ -110,7 +110,7 @@ export default {
     title: '記録を開けませんでした',
     unreadable:
       '記録のファイルを読み込めません。データは削除されていません。端末を再起動して、もう一度お試しください。',
-    details: '詳細',
+    details: '詳細：{{message}}',
     setAside: '退避してやり直す',
     setAsideHelp:
       '解決しない場合は、ファイルを退避してから最新のバックアップを復元してください。ファイルと写真はこの端末に残ります。',

@@ -1,1 +1,4 @@
-export const BACKUP_ROUTES = {};
+import {BackupScreen} from '../../screens/backup/BackupScreen';
+import {RestoreScreen} from '../../screens/backup/RestoreScreen';
+
+export const BACKUP_ROUTES = {Backup: BackupScreen, Restore: RestoreScreen};

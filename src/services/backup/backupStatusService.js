@@ -5,7 +5,7 @@ import {
   setLastBackupAt,
 } from '../../database/backupQueries';
 
-export function createBackupStatusService({adapters, database}) {
+export function createBackupStatusService({adapters, database, recovery}) {
   const getStatus = () => selectBackupStatus(database);
 
   return {
@@ -20,6 +20,7 @@ export function createBackupStatusService({adapters, database}) {
         counts: await selectContentCounts(database),
         byteCount: databaseByteCount + photoByteCount,
         freeByteCount: await adapters.fileSystem.getFreeByteCount(),
+        hasSetAsideFiles: await recovery.hasSetAsideFiles(),
       };
     },
 
