@@ -23,6 +23,7 @@ import {createPhotoStore} from './photos/photoStore';
 import {createStepPhotoService} from './photos/stepPhotoService';
 import {createFirmService} from './registers/firmService';
 import {createRegisterService} from './registers/registerService';
+import {createPeriodExportService} from './report/periodExportService';
 import {createReportService} from './report/reportService';
 import {createLimitService} from './subscription/limitService';
 import {createSubscriptionService} from './subscription/subscriptionService';
@@ -50,6 +51,7 @@ const SERVICE_FACTORIES = {
   jobEntries: createJobEntryService,
   stepPhotos: createStepPhotoService,
   reports: createReportService,
+  periodExport: createPeriodExportService,
   recovery: createRecoveryService,
   backupStatus: createBackupStatusService,
   backup: createBackupService,

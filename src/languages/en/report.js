@@ -37,7 +37,7 @@ export default {
       preset: {
         this_year: 'This year',
         last_year: 'Last year',
-        fiscal_year: 'Since 1 April',
+        fiscal_year: 'This fiscal year',
         five_years: 'Last 5 years',
       },
       fromDate: 'From',

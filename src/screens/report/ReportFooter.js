@@ -2,24 +2,17 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
-import {Notice} from '../../components/Notice';
 import {useText} from '../../languages/useText';
 import {SPACING} from '../../theme/metrics';
 import {FileActions} from '../shared/FileActions';
+import {MissingImagesNotice} from './MissingImagesNotice';
 
 export function ReportFooter({result, onRegenerate}) {
   const {t, formatByteCount, joinDetails} = useText();
   const {file, pageCount, byteSize, missingImageCount} = result;
   return (
     <>
-      {missingImageCount > 0 && (
-        <Notice
-          tone="warning"
-          message={t('report.preview.missingImages', {
-            count: missingImageCount,
-          })}
-        />
-      )}
+      <MissingImagesNotice count={missingImageCount} />
       <View style={styles.details}>
         <AppText variant="secondary" style={styles.summary}>
           {joinDetails(
