@@ -4,7 +4,8 @@ import {generatePDF} from 'react-native-html-to-pdf';
 import {createCachePath} from './filePaths';
 
 // Sizes are in points. Only iOS reads the padding and the colour options;
-// Android takes its margins from the document's @page rule.
+// Android takes its margins from the @page rule. The padding must equal
+// PAGE_MARGIN_PT in src/report/layout/metrics.js.
 const PAGE_OPTIONS = {
   width: 595,
   height: 842,
