@@ -1,5 +1,6 @@
 import backup from './backup';
 import common from './common';
+import csv from './csv';
 import deadlines from './deadlines';
 import jobs from './jobs';
 import photos from './photos';
@@ -24,4 +25,5 @@ export default [
   backup,
   subscription,
   transfer,
+  csv,
 ];
