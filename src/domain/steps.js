@@ -21,3 +21,10 @@ export function findNextMissingStep(photos, step) {
 export function filterByStep(photos, step) {
   return photos.filter(photo => photo.step === step);
 }
+
+/** Returns the photo whose angle a shot of `step` should match, or undefined. */
+export function findReferencePhoto(photos, step) {
+  return step === 'after_cleaning'
+    ? filterByStep(photos, 'before_cleaning')[0]
+    : undefined;
+}

@@ -36,8 +36,6 @@ export default {
     },
     viewer: {
       position: 'Photo {{number}} of {{photoCount}}',
-      previous: 'Previous photo',
-      next: 'Next photo',
       edit: 'Crop',
       move: 'Move',
       moveTitle: 'Move to another step',
@@ -51,7 +49,7 @@ export default {
     },
     editor: {
       title: 'Crop and rotate',
-      hint: 'Drag a corner to crop. This is optional.',
+      hint: 'Optional. Drag a corner to crop.',
       rotate: 'Rotate',
       reset: 'Reset',
       keep: 'Use as it is',

@@ -36,8 +36,6 @@ export default {
     },
     viewer: {
       position: '{{photoCount}}枚中{{number}}枚目',
-      previous: '前の写真',
-      next: '次の写真',
       edit: '切り抜き',
       move: '移動',
       moveTitle: '別の工程へ移動',

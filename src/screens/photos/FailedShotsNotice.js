@@ -9,7 +9,7 @@ import {TARGET_SIZE} from '../../theme/metrics';
 import {useShots} from './useShots';
 
 /** Names the steps whose photo was not saved. It stays after the error toast has gone. */
-export function FailedShotsNotice({job}) {
+export function FailedShotsNotice({job, style}) {
   const {t, joinList} = useText();
   const dispatch = useDispatch();
   const {failedShots} = useShots(job);
@@ -20,7 +20,7 @@ export function FailedShotsNotice({job}) {
     failedShots.map(({step}) => t(`terms.step.${step}`)),
   );
   return (
-    <View>
+    <View style={style}>
       <Notice
         tone="danger"
         title={t('photos.notSaved', {steps: joinList([...stepNames])})}

@@ -47,7 +47,7 @@ export function createImageFiles({adapters}) {
   function writeImage(createImage, {targetPath, priority = 0}) {
     return writeWithFreeSpace(fileSystem, MAX_IMAGE_BYTE_COUNT, async () => {
       const image = await decodeSemaphore
-        .runExclusive(createImage, 1, priority)
+        .runExclusive(createImage, {priority})
         .catch(({message}) => throwImageError('photo_unreadable', {message}));
       const path = targetPath ?? image.path;
       try {

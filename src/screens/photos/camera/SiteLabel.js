@@ -1,0 +1,53 @@
+import {useEffect, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../../components/AppText';
+import {toTimestamp} from '../../../domain/dates';
+import {useAdapters} from '../../../hooks/AppContext';
+import {useText} from '../../../languages/useText';
+import {RADII, SPACING} from '../../../theme/metrics';
+import {PHOTO_COLORS} from '../../../theme/palettes';
+
+function useNow() {
+  const {clock} = useAdapters();
+  const [now, setNow] = useState(clock.getNow);
+  useEffect(() => {
+    const timer = setInterval(() => setNow(clock.getNow()), 1000);
+    return () => clearInterval(timer);
+  }, [clock]);
+  return now;
+}
+
+/** The tank and the time that the next photo is filed under. */
+export function SiteLabel({job}) {
+  const {formatTank, formatTimestamp, joinDetails} = useText();
+  const now = useNow();
+  return (
+    <View style={styles.label}>
+      <AppText
+        variant="smallLabel"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.2}
+        style={styles.text}>
+        {joinDetails(job.property.name, formatTank(job.tank))}
+      </AppText>
+      <AppText
+        variant="secondary"
+        maxFontSizeMultiplier={1.2}
+        style={styles.text}>
+        {formatTimestamp(toTimestamp(now))}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: {
+    flexShrink: 1,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.card,
+    backgroundColor: PHOTO_COLORS.label,
+    pointerEvents: 'none',
+  },
+  text: {color: PHOTO_COLORS.text},
+});
