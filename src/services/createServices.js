@@ -28,6 +28,8 @@ import {createReportService} from './report/reportService';
 import {createLimitService} from './subscription/limitService';
 import {createSubscriptionService} from './subscription/subscriptionService';
 import {createCsvExportService} from './transfer/csvExportService';
+import {createCsvImportService} from './transfer/csvImportService';
+import {createSearchService} from './transfer/searchService';
 
 // Each factory receives the context and the services listed before it.
 const SERVICE_FACTORIES = {
@@ -41,6 +43,8 @@ const SERVICE_FACTORIES = {
   photos: createPhotoService,
   registers: createRegisterService,
   csvExport: createCsvExportService,
+  csvImport: createCsvImportService,
+  search: createSearchService,
   firm: createFirmService,
   deadlines: createDeadlineService,
   reminders: createReminderService,

@@ -1,1 +1,9 @@
-export const TRANSFER_ROUTES = {};
+import {CsvExportScreen} from '../../screens/transfer/CsvExportScreen';
+import {CsvImportScreen} from '../../screens/transfer/CsvImportScreen';
+import {SearchScreen} from '../../screens/transfer/SearchScreen';
+
+export const TRANSFER_ROUTES = {
+  CsvExport: CsvExportScreen,
+  CsvImport: CsvImportScreen,
+  Search: SearchScreen,
+};

@@ -55,7 +55,7 @@ export function createCsvExportService({adapters, database, exportFiles}) {
     const directory = await exportFiles.createExportDirectory();
     const files = [];
     for (const table of tables) {
-      onProgress?.({table, fraction: files.length / tables.length});
+      onProgress?.(files.length / tables.length);
       const text = await createTableCsv(table, {formatter, signal});
       throwIfAborted(signal);
       const name = formatter.translate(`csv.tables.${table}`);
@@ -87,7 +87,7 @@ export function createCsvExportService({adapters, database, exportFiles}) {
       const fileName = `${formatter.translate('csv.archiveName')} ${getToday()}.zip`;
       const path = `${directory}/${fileName}`;
       const sourcePaths = files.map(file => file.path);
-      onProgress?.({table: null, fraction: 1});
+      onProgress?.(1);
       await exportFiles.writeZip({sourcePaths, targetPath: path, signal});
       return {path, fileName, mimeType: 'application/zip'};
     },

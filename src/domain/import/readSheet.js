@@ -1,0 +1,73 @@
+import Encoding from 'encoding-japanese';
+import Papa from 'papaparse';
+import {AppError} from '../AppError';
+import {unescapeFormula} from '../csv';
+import {MAX_HEADER_INDEX, findHeader} from './columnMapping';
+
+export const MAX_FILE_MEGABYTES = 10;
+export const MAX_ROW_COUNT = 20000;
+
+const DELIMITERS = [',', '\t', ';'];
+
+const cleanCell = text => unescapeFormula(text.trim());
+
+/** Returns up to `maxRowCount` non-empty rows, numbered as a spreadsheet shows them. */
+function splitRows(text, delimiter, maxRowCount) {
+  const rows = [];
+  let rowNumber = 0;
+  Papa.parse(text, {
+    delimiter,
+    newline: '\n',
+    // Fast mode splits the whole text before the first step.
+    fastMode: false,
+    step({data, errors}, parser) {
+      rowNumber += 1;
+      const cells = data.map(cleanCell);
+      if (cells.some(Boolean)) {
+        rows.push({rowNumber, cells, hasInvalidQuotes: errors.length > 0});
+      }
+      if (rows.length === maxRowCount) {
+        parser.abort();
+      }
+    },
+  });
+  return rows;
+}
+
+/** Title rows mislead Papa's own guess, so this takes the delimiter that gives the best header. */
+function findDelimiter(text) {
+  const [best] = DELIMITERS.flatMap(delimiter => {
+    const rows = splitRows(text, delimiter, MAX_HEADER_INDEX);
+    return rows.length > 0 ? [{delimiter, ...findHeader(rows)}] : [];
+  }).sort((a, b) => b.fieldCount - a.fieldCount || b.cellCount - a.cellCount);
+  return best?.delimiter ?? DELIMITERS[0];
+}
+
+/** Returns the non-empty rows of a CSV file as `[{rowNumber, cells}]`, or throws an `AppError`. */
+export function readSheet(bytes) {
+  const text = Encoding.convert(bytes, {
+    to: 'UNICODE',
+    from: 'AUTO',
+    type: 'string',
+  }).replace(/\r\n?/g, '\n');
+  if (text.includes('\0')) {
+    throw new AppError('import_not_csv');
+  }
+
+  const maxRowCount = MAX_ROW_COUNT + MAX_HEADER_INDEX + 1;
+  const rows = splitRows(text, findDelimiter(text), maxRowCount);
+  if (rows.length === 0) {
+    throw new AppError('import_empty');
+  }
+  // Papa reads on to the next quote, so the rows that follow cannot be trusted.
+  const invalidRow = rows.find(row => row.hasInvalidQuotes);
+  if (invalidRow) {
+    throw new AppError('import_invalid_quotes', {
+      rowNumber: invalidRow.rowNumber,
+    });
+  }
+  if (rows.length - findHeader(rows).headerIndex - 1 > MAX_ROW_COUNT) {
+    throw new AppError('import_too_many_rows', {maxRowCount: MAX_ROW_COUNT});
+  }
+  return rows;
+}

@@ -1,0 +1,41 @@
+import {useNavigation} from '@react-navigation/native';
+import {ListRow} from '../../components/ListRow';
+import {useText} from '../../languages/useText';
+import {RECORD_ICONS} from '../../theme/recordIcons';
+import {formatCapacity} from '../registers/rowTexts';
+import {JobRow} from '../shared/JobRow';
+
+const TEXT_GETTERS = {
+  client: client => ({title: client.name, subtitle: client.contact}),
+  property: (property, {joinDetails}) => ({
+    title: property.name,
+    subtitle: joinDetails(property.clientName, property.location),
+  }),
+  tank: (tank, {formatTank, joinDetails}) => ({
+    title: formatTank(tank),
+    subtitle: joinDetails(tank.propertyName, formatCapacity(tank.capacityM3)),
+  }),
+};
+
+export function SearchResultRow({type, record}) {
+  const text = useText();
+  const {t, formatDate, formatTank, joinDetails} = text;
+  const navigation = useNavigation();
+  if (type === 'job') {
+    const subtitle = joinDetails(
+      record.reportNumber,
+      formatTank({kind: record.tankKind, name: record.tankName}),
+      formatDate(record.workDate),
+    );
+    return <JobRow job={record} subtitle={subtitle} />;
+  }
+  return (
+    <ListRow
+      icon={RECORD_ICONS[type]}
+      tone={record.isArchived ? 'neutral' : 'accent'}
+      badge={record.isArchived ? {label: t('search.archived')} : undefined}
+      onPress={() => navigation.push('RecordDetail', {type, id: record.id})}
+      {...TEXT_GETTERS[type](record, text)}
+    />
+  );
+}
