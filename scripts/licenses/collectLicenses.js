@@ -36,6 +36,7 @@ function listRuntimePackageDirectories(projectDirectory) {
 /** Joins hard-wrapped lines, which would wrap twice on a phone. */
 function unwrapParagraphs(text) {
   return text
+    .replace(/^[-=]{4,}\s*$/gm, '')
     .trim()
     .split(/\r?\n\s*\n/)
     .map(paragraph => paragraph.replace(/\s+/g, ' ').trim())

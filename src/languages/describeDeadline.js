@@ -3,7 +3,6 @@ import {REQUIRED_TRAINING_MINUTES, toHours} from '../domain/training';
 /** Returns the `title` and `detail` that name a deadline. `text` is from `useText`. */
 export function describeDeadline(deadline, {t, formatTank}) {
   const {deadlineType, name, tankKind, tankName, lot} = deadline;
-  const typeLabel = t(`deadlines.type.${deadlineType}`);
   switch (deadlineType) {
     case 'cleaning':
       return {
@@ -11,7 +10,10 @@ export function describeDeadline(deadline, {t, formatTank}) {
         detail: formatTank({kind: tankKind, name: tankName}),
       };
     case 'registration':
-      return {title: typeLabel, detail: t('deadlines.renewal')};
+      return {
+        title: t('deadlines.type.registration'),
+        detail: t('deadlines.renewal'),
+      };
     case 'equipment':
       return {title: name, detail: t('deadlines.inspection')};
     case 'chemical':
@@ -20,7 +22,7 @@ export function describeDeadline(deadline, {t, formatTank}) {
         detail: lot ? t('common.lot', {lot}) : t('deadlines.expiry'),
       };
     default:
-      return {title: typeLabel, detail: name};
+      return {title: t(`deadlines.type.${deadlineType}`), detail: name};
   }
 }
 

@@ -16,9 +16,9 @@ export default {
       unset: 'Date not set',
     },
     unsetReason: {
-      cleaning: 'No cleaning on record',
+      cleaning: 'No record',
       certificate: 'No expiry entered',
-      equipment: 'None on record',
+      equipment: 'No record',
     },
     renewal: 'Renewal',
     inspection: 'Inspection',

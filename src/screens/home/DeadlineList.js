@@ -43,13 +43,17 @@ function NoMatches({onShowAll}) {
   );
 }
 
-/** The counts and the groups of `deadlines` under `filter`. `header` scrolls above them. */
+/**
+ * The counts and the groups of `deadlines` under `filter`. `header` scrolls above
+ * the counts, and `prompts` below them while nothing is filtered.
+ */
 export function DeadlineList({
   deadlines,
   today,
   filter,
   onChangeFilter,
   header,
+  prompts,
 }) {
   const {t} = useText();
   const {type, urgency} = filter;
@@ -95,6 +99,7 @@ export function DeadlineList({
               onSelect={value => onChangeFilter({...filter, urgency: value})}
             />
           )}
+          {!type && !urgency && prompts}
         </>
       }
       empty={

@@ -10,6 +10,8 @@ import {useText} from '../../languages/useText';
 import {DEADLINE_ICONS} from '../../theme/deadlineIcons';
 import {URGENCY_TONES} from '../../theme/palettes';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 function describeStatus(deadline, today, text) {
   const {deadlineType, dueOn} = deadline;
   if (isTrainingShortfall(deadline)) {
@@ -20,7 +22,7 @@ function describeStatus(deadline, today, text) {
     return {status: text.t(`deadlines.unsetReason.${deadlineType}`)};
   }
   return {
-    status: text.formatNearDate(dueOn, today),
+    status: text.formatNearDate(dueOn, today).replace(/ /g, NO_BREAK_SPACE),
     badgeLabel: text.formatTimeLeft(dueOn, today),
   };
 }

@@ -68,6 +68,10 @@ export function HomeScreen() {
         header={
           <>
             <CurrentJobCard />
+          </>
+        }
+        prompts={
+          <>
             <ReminderNotice />
             {isSettingUp && <SetupChecklist progress={progress} isCompact />}
             <BackupPrompt />

@@ -48,6 +48,6 @@ export function Welcome({progress}) {
 }
 
 const styles = StyleSheet.create({
-  introduction: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
-  message: {flex: 1},
+  introduction: {alignItems: 'center', gap: SPACING.sm},
+  message: {textAlign: 'center'},
 });

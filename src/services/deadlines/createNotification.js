@@ -1,7 +1,8 @@
 import {groupBy} from '../../domain/groupBy';
 import {describeDeadline} from '../../languages/describeDeadline';
 
-const MAX_LINE_COUNT = 4;
+// With the line that counts the rest, this fills an iPhone's lock-screen preview.
+const MAX_LINE_COUNT = 3;
 
 function formatSubject(deadline, text) {
   const {title, detail} = describeDeadline(deadline, text);
