@@ -2,6 +2,7 @@ import {AppError} from '../../domain/AppError';
 import {PERIOD_FILTER_SCHEMA} from '../../domain/periods';
 import {parseInput} from '../../domain/validation';
 import {getText} from '../../languages/getText';
+import {throwIfAborted} from '../cancellation';
 import {writeWithFreeSpace} from '../storageSpace';
 
 // Writing the ZIP takes the rest.
@@ -95,13 +96,17 @@ export function createPeriodExportService({
             REPORT_PROGRESS_SHARE + fraction * (1 - REPORT_PROGRESS_SHARE),
           ),
       });
+      await fileSystem.deletePath(directory);
+      const byteSize = await fileSystem.getFileSize(path);
+      throwIfAborted(signal);
       return {
         file: {path, fileName, mimeType: 'application/zip'},
-        byteSize: await fileSystem.getFileSize(path),
+        byteSize,
         missingImageCount,
       };
-    } finally {
-      await fileSystem.deletePath(directory);
+    } catch (error) {
+      await fileSystem.deletePath(exportDirectory);
+      throw error;
     }
   }
 
