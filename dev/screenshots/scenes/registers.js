@@ -90,6 +90,11 @@ export const scenes = [
   createScene('long-client', 'longNames', toClient),
   createScene('long-tank', 'longNames', toTank),
   createScene('long-workers', 'longNames', toWorkers),
+  {
+    name: 'registers-first-tank-form',
+    options: {data: 'fresh'},
+    openScene: ({page, t}) => pressButton(page, t('setup.step.tank')),
+  },
   createFaultScene('loading', 'stalled'),
   createFaultScene('error', 'failing'),
 ];

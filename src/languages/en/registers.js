@@ -58,15 +58,17 @@ export default {
       registration:
         'Add your registration to print it on reports and be reminded to renew.',
     },
+    parent: {
+      client: 'Client and its properties',
+      property: 'Property and its tanks',
+    },
     clientsAndTanks: 'Clients and tanks',
     resources: 'Crew and supplies',
     yourFirm: 'Your firm',
     dueOn: 'Due {{date}}',
     validUntil: 'Valid until {{date}}',
     period: '{{from}} – {{to}}',
-    noDate: 'Date not set',
-    hoursShort: '{{hours}} h short',
-    trainingHours: '{{hours}} of 7 hours',
+    trainingHours: 'Training {{hours}} h',
     workerDeadlines: {certificate: 'Certificate', stool_test: 'Stool test'},
     superseded: 'Superseded',
     archive: 'Archive',
@@ -75,7 +77,6 @@ export default {
     parentArchived: 'Archived with its property or client',
     archivedNote:
       'Left out of pickers, deadlines and reminders. Its history is kept.',
-    archivedToast: 'Archived “{{name}}”',
     deletion: {
       title: 'Delete “{{name}}”?',
       message: {

@@ -52,15 +52,14 @@ export default {
       registration:
         '入力すると報告書に登録番号が印字され、更新時期をお知らせします。',
     },
+    parent: {client: '顧客と物件の一覧', property: '物件と貯水槽の一覧'},
     clientsAndTanks: '顧客・物件・貯水槽',
     resources: '人員・資機材',
     yourFirm: '自社',
     dueOn: '期限 {{date}}',
     validUntil: '{{date}}まで有効',
     period: '{{from}}〜{{to}}',
-    noDate: '日付未設定',
-    hoursShort: '{{hours}}時間不足',
-    trainingHours: '研修 {{hours}} / 7時間',
+    trainingHours: '研修{{hours}}時間',
     workerDeadlines: {certificate: '修了証書', stool_test: '検便'},
     superseded: '更新前の登録',
     archive: 'アーカイブ',
@@ -68,7 +67,6 @@ export default {
     archived: 'アーカイブ済み',
     parentArchived: '物件または顧客がアーカイブされています',
     archivedNote: '選択肢・期限・通知の対象外です。履歴は残っています。',
-    archivedToast: '「{{name}}」をアーカイブしました',
     deletion: {
       title: '「{{name}}」を削除しますか？',
       message: {

@@ -18,7 +18,7 @@ function ExistingRecordForm({id, ...params}) {
 
 /**
  * Adds a record (`{type, defaults, requestKey}`), edits one (`{type, id}`), or
- * clears its deadline (`{type, id, task}`). `subtitle` names the parent record.
+ * clears its deadline (`{type, id, task}`).
  */
 export function RecordFormScreen({route: {params}}) {
   if (params.id) {

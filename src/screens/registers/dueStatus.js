@@ -1,6 +1,6 @@
 import {isTrainingShortfall} from '../../domain/deadlines';
 import {countAttention} from '../../domain/recordDeadlines';
-import {REQUIRED_TRAINING_MINUTES, toHours} from '../../domain/training';
+import {describeTrainingShortfall} from '../../languages/describeDeadline';
 import {URGENCY_TONES} from '../../theme/palettes';
 
 /** Red or amber while `deadline` is near, and otherwise the accent. */
@@ -9,14 +9,13 @@ export function getDueTone(deadline) {
   return tone === 'neutral' ? 'accent' : tone;
 }
 
-function getDueLabel(deadline, today, {t, formatTimeLeft}) {
+function getDueLabel(deadline, today, text) {
   if (isTrainingShortfall(deadline)) {
-    const hours = toHours(REQUIRED_TRAINING_MINUTES - deadline.trainingMinutes);
-    return t('registers.hoursShort', {hours});
+    return describeTrainingShortfall(deadline, text).shortfall;
   }
   return deadline.dueOn
-    ? formatTimeLeft(deadline.dueOn, today)
-    : t('registers.noDate');
+    ? text.formatTimeLeft(deadline.dueOn, today)
+    : text.t('deadlines.urgency.unset');
 }
 
 /** Returns the props of the `Badge` that states `deadline`. */

@@ -23,11 +23,13 @@ export const ROW_TEXTS = {
     title: client.name,
     subtitle: t('registers.count.property', {count: client.propertyCount}),
   }),
-  property: (property, {t, joinDetails}) => ({
+  property: (property, text, [deadline]) => ({
     title: property.name,
-    subtitle: joinDetails(
-      t('registers.count.tank', {count: property.tankCount}),
-      property.showsClient ? property.clientName : property.location,
+    subtitle: text.joinDetails(
+      text.t('registers.count.tank', {count: property.tankCount}),
+      property.showsClient
+        ? property.clientName
+        : formatDueDate(deadline, text),
     ),
   }),
   tank: (tank, text, [deadline]) => ({

@@ -4,11 +4,14 @@ import {QueryView} from '../../components/QueryView';
 import {SelectField} from '../../components/SelectField';
 import {useAddRecord} from '../../hooks/useAddRecord';
 import {useText} from '../../languages/useText';
-import {useListRecordsQuery} from '../../store/registersApi';
+import {
+  useListPropertiesQuery,
+  useListRecordsQuery,
+} from '../../store/registersApi';
 
 const SUBTITLE_GETTERS = {
   client: client => client.contact,
-  property: property => property.location,
+  property: property => property.clientName,
   worker: (worker, {t}) => t(`terms.role.${worker.role}`),
   chemical: (chemical, {t, formatDate, joinDetails}) =>
     joinDetails(
@@ -16,6 +19,17 @@ const SUBTITLE_GETTERS = {
       t('common.expires', {date: formatDate(chemical.expiresOn)}),
     ),
 };
+
+/** Properties come with their client, because property names repeat. */
+function useCandidatesQuery(type, where, skip = false) {
+  const isProperty = type === 'property';
+  const records = useListRecordsQuery(
+    {type, where},
+    {skip: skip || isProperty},
+  );
+  const properties = useListPropertiesQuery(where, {skip: skip || !isProperty});
+  return isProperty ? properties : records;
+}
 
 /**
  * Picks unarchived clients, properties, workers or chemicals whose fields equal
@@ -32,13 +46,16 @@ export function RecordPicker({
 }) {
   const text = useText();
   const {onSelect, onClose} = sheetProps;
-  const query = useListRecordsQuery({type, where}, {skip: !isOpen});
+  const query = useCandidatesQuery(type, where, !isOpen);
   const addRecord = useAddRecord(onSelect);
   const options = useMemo(
     () =>
       query.data
         ?.filter(
-          record => !record.archivedAt && !excludedIds?.includes(record.id),
+          record =>
+            !record.archivedAt &&
+            !record.hasArchivedParent &&
+            !excludedIds?.includes(record.id),
         )
         .map(record => ({
           id: record.id,
@@ -83,7 +100,7 @@ export function RecordField({
 }) {
   const {joinList} = useText();
   const [isOpen, setIsOpen] = useState(false);
-  const {data: records = []} = useListRecordsQuery({type, where});
+  const {data: records = []} = useCandidatesQuery(type, where);
   const selectedIds = isMultiple ? value : [value];
   const toggleId = id =>
     onChange(

@@ -13,6 +13,7 @@ import {Screen} from '../../../components/Screen';
 import {SectionTitle} from '../../../components/SectionTitle';
 import {useText} from '../../../languages/useText';
 import {SPACING} from '../../../theme/metrics';
+import {ParentRow} from './ParentRow';
 import {RemovalActions} from './RemovalActions';
 import {UnarchiveButton} from './UnarchiveButton';
 
@@ -32,14 +33,15 @@ function EmptySection({title, icon, message}) {
 
 /**
  * The screen of every record. `children` are its cards, and `list` holds the
- * rows below them: `{sections, renderRow, emptyIcon, emptyMessage}`. `action` is
- * docked while neither the record nor, by `hasArchivedParent`, its parent is archived.
+ * rows below them: `{sections, renderRow, emptyIcon, emptyMessage}`. `parent` is
+ * `{type, id, name}`. `action` is docked while the record and its parents are active.
  */
 export function DetailLayout({
   type,
   record,
   title = record.name,
   subtitle,
+  parent,
   hasArchivedParent = false,
   action,
   list,
@@ -89,7 +91,12 @@ export function DetailLayout({
             />
           )
         }
-        footer={<RemovalActions type={type} record={record} name={title} />}
+        footer={
+          <>
+            {parent && <ParentRow {...parent} />}
+            <RemovalActions type={type} record={record} name={title} />
+          </>
+        }
       />
     </Screen>
   );

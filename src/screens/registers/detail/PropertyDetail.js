@@ -32,6 +32,11 @@ export function PropertyDetail({
       type="property"
       record={property}
       subtitle={summary?.clientName}
+      parent={{
+        type: 'client',
+        id: property.clientId,
+        name: summary?.clientName,
+      }}
       hasArchivedParent={summary?.hasArchivedParent}
       list={useChildList('tank', tanks, deadlineIndex)}
       action={

@@ -21,12 +21,9 @@ export function RemovalActions({type, record, name}) {
   const [deleteRecord, {isLoading: isDeleting}] = useDeleteRecordMutation();
   const {id, archivedAt} = record;
 
-  async function archiveRecord() {
+  function archiveRecord() {
     setIsSheetOpen(false);
-    const {error} = await setArchived({type, id, isArchived: true});
-    if (!error) {
-      showSuccessToast(t('registers.archivedToast', {name}));
-    }
+    setArchived({type, id, isArchived: true});
   }
 
   async function deleteAndClose() {

@@ -79,6 +79,11 @@ export function TankDetail({
       record={tank}
       title={formatTank(tank)}
       subtitle={summary && `${summary.clientName} › ${summary.propertyName}`}
+      parent={{
+        type: 'property',
+        id: tank.propertyId,
+        name: summary?.propertyName,
+      }}
       hasArchivedParent={summary?.hasArchivedParent}
       list={{
         sections: [{title: t('registers.tank.history'), items: jobs}],

@@ -1,10 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
-import Award from 'lucide-react-native/icons/award';
-import TestTube from 'lucide-react-native/icons/test-tube';
 import {RowGroup} from '../../../components/Card';
 import {ListRow} from '../../../components/ListRow';
 import {useToday} from '../../../hooks/useToday';
 import {useText} from '../../../languages/useText';
+import {DEADLINE_ICONS} from '../../../theme/deadlineIcons';
 import {getDueBadge, getDueTone} from '../dueStatus';
 
 /** The task of `DEADLINE_TASKS` that clears each of a worker's dated deadlines. */
@@ -16,17 +15,17 @@ export const WORKER_TASKS = {
 /** A worker's certificate and stool test. Each row opens the form that renews it. */
 export function WorkerTaskRows({worker, deadlines}) {
   const text = useText();
-  const {t, formatDate, joinDetails} = text;
+  const {t, formatDate} = text;
   const navigation = useNavigation();
   const today = useToday();
   const {id, certificateNo, certificateExpiry, lastStoolTestOn} = worker;
 
-  function renderRow(deadlineType, icon, subtitle) {
+  function renderRow(deadlineType, subtitle) {
     const deadline = deadlines.find(each => each.deadlineType === deadlineType);
     const task = WORKER_TASKS[deadlineType];
     return (
       <ListRow
-        icon={icon}
+        icon={DEADLINE_ICONS[deadlineType]}
         tone={deadline ? getDueTone(deadline) : 'neutral'}
         title={t(`registers.workerDeadlines.${deadlineType}`)}
         subtitle={subtitle || t('common.notSet')}
@@ -38,18 +37,20 @@ export function WorkerTaskRows({worker, deadlines}) {
     );
   }
 
-  const certificateText = joinDetails(
+  const certificateText = [
     certificateNo && t('registers.worker.number', {number: certificateNo}),
     certificateExpiry &&
       t('registers.validUntil', {date: formatDate(certificateExpiry)}),
-  );
+  ]
+    .filter(Boolean)
+    .join('\n');
   const stoolTestText =
     lastStoolTestOn &&
     t('registers.worker.lastTested', {date: formatDate(lastStoolTestOn)});
   return (
     <RowGroup>
-      {renderRow('certificate', Award, certificateText)}
-      {renderRow('stool_test', TestTube, stoolTestText)}
+      {renderRow('certificate', certificateText)}
+      {renderRow('stool_test', stoolTestText)}
     </RowGroup>
   );
 }

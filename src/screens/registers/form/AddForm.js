@@ -11,19 +11,15 @@ import {
 import {PendingScreen} from '../PendingScreen';
 import {FormLayout} from './FormLayout';
 import {getDefaultValues} from './formValues';
+import {useLogOwnerName} from './useLogOwnerName';
 import {useRegisterForm} from './useRegisterForm';
 
-export function AddForm({
-  type,
-  formName = type,
-  defaults,
-  requestKey,
-  subtitle,
-}) {
+export function AddForm({type, formName = type, defaults, requestKey}) {
   const {t} = useText();
   const navigation = useNavigation();
   const today = useToday();
   const [createRecord] = useCreateRecordMutation({fixedCacheKey: requestKey});
+  const subtitle = useLogOwnerName(type, defaults);
   const state = useRegisterForm({
     formName,
     schema: createRegisterSchema(formName, today),

@@ -10,18 +10,18 @@ import {
   useUpdateRecordMutation,
 } from '../../../store/registersApi';
 import {FormLayout} from './FormLayout';
+import {LOG_OWNERS, useLogOwnerName} from './useLogOwnerName';
 import {useRegisterForm} from './useRegisterForm';
 
-// A log entry has no detail screen, so its form also deletes it.
-const LOG_TYPES = ['training', 'inspection'];
-
-export function EditForm({type, record, subtitle}) {
+/** A log entry has no detail screen, so its form also deletes it. */
+export function EditForm({type, record}) {
   const {t} = useText();
   const navigation = useNavigation();
   const confirm = useConfirm();
   const today = useToday();
   const [updateRecord] = useUpdateRecordMutation();
   const [deleteRecord] = useDeleteRecordMutation();
+  const subtitle = useLogOwnerName(type, record);
   const state = useRegisterForm({
     formName: type,
     schema: createRegisterSchema(type, today),
@@ -56,7 +56,7 @@ export function EditForm({type, record, subtitle}) {
       title={t(`registers.edit.${type}`)}
       subtitle={subtitle}
       onSave={saveChanges}>
-      {LOG_TYPES.includes(type) && (
+      {type in LOG_OWNERS && (
         <Button
           variant="dangerText"
           icon={Trash}

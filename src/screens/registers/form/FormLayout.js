@@ -32,8 +32,13 @@ export function FormLayout({state, title, subtitle, note, onSave, children}) {
       footer={footer}>
       <ScrollBody style={styles.body}>
         {note ? <Notice message={note} /> : null}
-        {fields.map(field => (
-          <RegisterField key={field.name} form={form} field={field} />
+        {fields.map((field, index) => (
+          <RegisterField
+            key={field.name}
+            form={form}
+            field={field}
+            nextField={fields[index + 1]}
+          />
         ))}
         {children}
       </ScrollBody>

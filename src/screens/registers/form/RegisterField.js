@@ -9,7 +9,7 @@ import {SPACING} from '../../../theme/metrics';
 import {DateField} from '../../shared/DateField';
 import {FormField} from '../../shared/FormField';
 import {RecordField} from '../../shared/RecordPicker';
-import {PropertyField} from './PropertyField';
+import {isTypedField} from './formFields';
 
 function ChoiceField({options, value, onChange, ...fieldProps}) {
   return (
@@ -47,7 +47,7 @@ const INPUTS = {
   choice: {component: ChoiceField},
   check: {component: CheckField},
   client: {component: RecordField, type: 'client'},
-  property: {component: PropertyField},
+  property: {component: RecordField, type: 'property'},
 };
 
 function PresetChips({presets, onSelect}) {
@@ -57,27 +57,57 @@ function PresetChips({presets, onSelect}) {
       {presets.map(preset => {
         const label = t(`registers.presets.${preset}`);
         return (
-          <Chip key={preset} label={label} onPress={() => onSelect(label)} />
+          <Chip
+            key={preset}
+            label={label}
+            onPress={() => onSelect(label, preset)}
+          />
         );
       })}
     </View>
   );
 }
 
+function getReturnKeyProps(form, nextField) {
+  if (!nextField || !isTypedField(nextField)) {
+    return {returnKeyType: 'done'};
+  }
+  return {
+    returnKeyType: 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: () => form.setFocus(nextField.name),
+  };
+}
+
 /** Draws one entry of `FORM_FIELDS` for `form`, the result of `useForm`. */
-export function RegisterField({form, field}) {
+export function RegisterField({form, field, nextField}) {
   const {t} = useText();
   const {name, label = name, input = 'text', hint, unit, presets} = field;
 
   // A picked value has no blur event, so it is validated as it is set.
-  function pickValue(value) {
-    const derivedValues = field.deriveValues?.(value, form.getValues());
+  function pickValue(value, preset) {
+    const derivedValues = field.deriveValues?.({
+      value,
+      preset,
+      previousValues: form.getValues(),
+    });
     const changes = Object.entries({[name]: value, ...derivedValues});
     for (const [changedName, changedValue] of changes) {
       form.setValue(changedName, changedValue, {shouldDirty: true});
     }
     form.trigger(changes.map(([changedName]) => changedName));
   }
+
+  const options = field.options?.map(value => ({
+    value,
+    label: t(`terms.${field.terms}.${value}`),
+  }));
+  const inputProps = isTypedField(field)
+    ? {
+        unit: unit && t(`registers.units.${unit}`),
+        ...(input === 'text' && getReturnKeyProps(form, nextField)),
+      }
+    : {onChange: pickValue, options};
 
   return (
     <View style={styles.field}>
@@ -88,14 +118,7 @@ export function RegisterField({form, field}) {
         hint={hint && t(`registers.hints.${hint}`)}
         isOptional={field.isOptional}
         {...INPUTS[input]}
-        {...(INPUTS[input].component && {onChange: pickValue})}
-        {...(unit && {unit: t(`registers.units.${unit}`)})}
-        {...(field.options && {
-          options: field.options.map(value => ({
-            value,
-            label: t(`terms.${field.terms}.${value}`),
-          })),
-        })}
+        {...inputProps}
       />
       {presets && <PresetChips presets={presets} onSelect={pickValue} />}
     </View>

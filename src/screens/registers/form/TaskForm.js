@@ -12,7 +12,7 @@ import {DEADLINE_TASKS} from './formValues';
 import {useRegisterForm} from './useRegisterForm';
 
 /** Runs a task of `DEADLINE_TASKS` for `record`, then shows the record that it saved. */
-export function TaskForm({type, task, record, subtitle}) {
+export function TaskForm({type, task, record}) {
   const {t} = useText();
   const navigation = useNavigation();
   const today = useToday();
@@ -46,7 +46,7 @@ export function TaskForm({type, task, record, subtitle}) {
     <FormLayout
       state={state}
       title={t(`registers.tasks.${task}`)}
-      subtitle={subtitle}
+      subtitle={record.name}
       note={t(`registers.taskNotes.${task}`)}
       onSave={saveTask}
     />

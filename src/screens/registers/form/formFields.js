@@ -1,5 +1,6 @@
 // The fields of each form. `label` is a key under `registers.fields` and
 // defaults to `name`. `input` is a key of `INPUTS` in RegisterField.js.
+// `deriveValues` returns the other fields that a picked value or preset sets.
 import {calculateRegistrationExpiry} from '../../../domain/dueDates';
 import {CHEMICAL_KINDS, TANK_KINDS, WORKER_ROLES} from '../../../domain/enums';
 
@@ -21,7 +22,10 @@ const REQUIRED_EQUIPMENT = [
   'turbidity_meter',
   'chlorine_meter',
 ];
-const COMMON_CHEMICALS = ['sodium_hypochlorite', 'dpd_reagent'];
+const KINDS_BY_CHEMICAL = {
+  sodium_hypochlorite: 'disinfectant',
+  dpd_reagent: 'reagent',
+};
 const INSPECTION_RESULTS = ['no_faults', 'repaired', 'calibrated'];
 
 const LOCATION = {name: 'location', isOptional: true};
@@ -41,7 +45,11 @@ const TANK_DETAILS = [
 ];
 
 const CERTIFICATE_NO = {name: 'certificateNo', isOptional: true};
-const CERTIFICATE_EXPIRY = {name: 'certificateExpiry', input: 'date'};
+const CERTIFICATE_EXPIRY = {
+  name: 'certificateExpiry',
+  input: 'date',
+  isOptional: true,
+};
 const LAST_STOOL_TEST = {
   name: 'lastStoolTestOn',
   input: 'date',
@@ -49,7 +57,7 @@ const LAST_STOOL_TEST = {
 };
 
 /** Moves the expiry with the registration date, unless the user has set another. */
-function deriveExpiry(registeredOn, previousValues) {
+function deriveExpiry({value: registeredOn, previousValues}) {
   const isDefaultExpiry =
     !previousValues.expiresOn ||
     (previousValues.registeredOn &&
@@ -58,6 +66,11 @@ function deriveExpiry(registeredOn, previousValues) {
   return isDefaultExpiry
     ? {expiresOn: calculateRegistrationExpiry(registeredOn)}
     : {};
+}
+
+/** Whether the value of `field` is typed, rather than picked. */
+export function isTypedField({input = 'text'}) {
+  return ['text', 'notes', 'number', 'phone'].includes(input);
 }
 
 export const FORM_FIELDS = {
@@ -94,7 +107,7 @@ export const FORM_FIELDS = {
     {name: 'name', label: 'workerName'},
     {name: 'role', input: 'choice', terms: 'role', options: WORKER_ROLES},
     CERTIFICATE_NO,
-    {...CERTIFICATE_EXPIRY, isOptional: true},
+    CERTIFICATE_EXPIRY,
     {...LAST_STOOL_TEST, isOptional: true},
   ],
   certificate: [CERTIFICATE_NO, CERTIFICATE_EXPIRY],
@@ -120,7 +133,12 @@ export const FORM_FIELDS = {
     {name: 'result', presets: INSPECTION_RESULTS},
   ],
   chemical: [
-    {name: 'name', label: 'chemicalName', presets: COMMON_CHEMICALS},
+    {
+      name: 'name',
+      label: 'chemicalName',
+      presets: Object.keys(KINDS_BY_CHEMICAL),
+      deriveValues: ({preset}) => ({kind: KINDS_BY_CHEMICAL[preset]}),
+    },
     {
       name: 'kind',
       input: 'choice',

@@ -2,12 +2,10 @@ import {valibotResolver} from '@hookform/resolvers/valibot';
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useDiscardGuard} from '../../../hooks/useDiscardGuard';
-import {FORM_FIELDS} from './formFields';
+import {FORM_FIELDS, isTypedField} from './formFields';
 
-const TEXT_INPUTS = [undefined, 'notes', 'number', 'phone'];
-
-function toFormValue({input}, value) {
-  return TEXT_INPUTS.includes(input) ? String(value ?? '') : (value ?? null);
+function toFormValue(field, value) {
+  return isTypedField(field) ? String(value ?? '') : (value ?? null);
 }
 
 /**
