@@ -32,9 +32,9 @@ export const NEW_JOBS_SCHEMA = v.object({
   ),
 });
 
-export const OXYGEN_SCHEMA = requireValue(
-  createNumberSchema({min: 0, max: 25}),
-);
+export const OXYGEN_INPUT_SCHEMA = createNumberSchema({min: 0, max: 25});
+
+export const OXYGEN_SCHEMA = requireValue(OXYGEN_INPUT_SCHEMA);
 
 export const NOTES_SCHEMA = v.object({insideNotes: notes, outsideNotes: notes});
 

@@ -1,12 +1,14 @@
 import {useEntitlementRefresh} from '../hooks/useEntitlementRefresh';
 import {useFileCleanup} from '../hooks/useFileCleanup';
 import {useReminderPlanning} from '../hooks/useReminders';
+import {useTimerNotifications} from '../hooks/useTimerNotifications';
 import {useNotificationPresses} from './useNotificationPresses';
 
 /** Work that runs for as long as the app does, whichever screen shows. */
 export function useBackgroundWork() {
   useEntitlementRefresh();
   useReminderPlanning();
+  useTimerNotifications();
   useNotificationPresses();
   useFileCleanup();
 }

@@ -1,1 +1,132 @@
-export default {};
+export default {
+  jobs: {
+    workspaceTitle: 'Job',
+    correcting: 'Correcting',
+    visitTanks: 'Tanks of this visit',
+    list: {
+      label: 'Job list',
+      all: 'All',
+      searchPlaceholder: 'Property, client or report no.',
+      periodExport: 'Export reports for a period',
+      emptyTitle: 'No jobs yet',
+      emptyMessage:
+        'Record a cleaning step by step, and hand over the report before you leave the site.',
+      noMatches: 'No job matches this search and status.',
+      showAll: 'Show all jobs',
+    },
+    newJob: {
+      title: 'New job',
+      tank: 'Tank',
+      otherTanks: 'Also in this visit',
+      otherTanksHint:
+        'Each tank gets its own job. One report can cover them all.',
+      hasOpenJob: '{{tank}} already has an open job, dated {{date}}.',
+      openJob: 'Open that job',
+      crew: 'Crew',
+      create: 'Start job',
+      createVisit: 'Start {{count}} jobs',
+    },
+    start: {
+      newJob: 'New job for this tank',
+      startToday: 'Start today’s job',
+      resume: 'Resume the job of {{date}}',
+      change: 'Change',
+      changeLabel: 'Change the tanks, date, crew or lots',
+    },
+    segment: {
+      safety: 'Safety',
+      steps: 'Steps',
+      chemicals: 'Chemicals',
+      water: 'Water',
+      inspection: 'Inspection',
+      finish: 'Finish',
+    },
+    next: {
+      steps: 'Next: Steps',
+      water: 'Next: Water quality',
+      inspection: 'Next: Inspection',
+      finish: 'Next: Finish',
+    },
+    mark: {
+      done: 'All recorded',
+      problem: 'Needs attention',
+      missing: 'Steps without a photo: {{number}}',
+    },
+    details: {
+      title: 'Date, times and crew',
+      workDate: 'Work date',
+      startAt: 'Start',
+      endAt: 'End',
+      now: 'Now',
+      endNextDay: 'Ended at {{time}} the next day',
+      workers: 'Workers',
+    },
+    finish: {
+      title_one: '{{count}} thing to check',
+      title_other: '{{count}} things to check',
+      hint: 'Tap one to fix it before you leave the site.',
+      readyTitle: 'Everything is recorded',
+      readyHint: 'Check the times and the crew, then complete the job.',
+      correctionNotice:
+        'Completing this job again keeps report number {{reportNumber}} and prints revision {{revision}}.',
+      group: {
+        photo: 'Missing photos',
+        failed: 'Failed checks',
+        invalid: 'Typed but not saved',
+        blank: 'Blank fields',
+        note: 'Notes',
+      },
+      complete: 'Complete job',
+      confirmTitle: 'Complete the job as it is?',
+      confirm: {
+        photo_one: '{{count}} step has no photo, and prints as “no photo”.',
+        photo_other: '{{count}} steps have no photo, and print as “no photo”.',
+        failed_one: '{{count}} check has failed, and prints as recorded.',
+        failed_other: '{{count}} checks have failed, and print as recorded.',
+        invalid_one: '{{count}} typed entry is invalid, and is not printed.',
+        invalid_other:
+          '{{count}} typed entries are invalid, and are not printed.',
+      },
+      completeAnyway: 'Complete anyway',
+      goBack: 'Go back and fix',
+    },
+    finding: {
+      safetyChecklist: 'Safety checklist',
+      unticked: 'Not ticked: {{items}}',
+      lowOxygen: '{{oxygenPct}}% is below {{minimum}}%',
+      printsNoPhoto: 'Prints as “no photo”',
+      photoOnOtherDate: 'Photo taken {{time}}, outside the work date',
+      expiredLot: 'Lot expired on {{date}}',
+      runningTimer: 'The timer is still running',
+      noChlorineType: 'Free or combined chlorine is not chosen',
+      invalid: '{{label}}: “{{text}}”',
+    },
+    completed: {
+      title: 'Job completed',
+      reportNumber: 'Report {{reportNumber}}',
+      revision: 'Revision {{revision}}',
+      nextDue: 'Next cleaning due',
+      client: 'Client',
+      generatePdf: 'Generate PDF',
+      nextTank: 'Next: {{tank}}',
+      correct: 'Correct',
+      correctTitle: 'Correct this job?',
+      reopen: 'Reopen job',
+    },
+    delete: {
+      action: 'Delete job',
+      title: 'Delete this job?',
+      message:
+        'Everything recorded in it ({{photos}}) is deleted. This cannot be undone.',
+      retention:
+        'Report {{reportNumber}} can no longer be issued, and the tank’s due date is recalculated. Cleaning records should be kept for five years.',
+    },
+  },
+  errors: {
+    end_before_start: 'The end time cannot be before the start time.',
+    correction_in_future:
+      'This job has been reported as done, so its work date cannot be in the future.',
+    low_oxygen_kept:
+      'A low oxygen reading stays on record. Mark it as mistyped instead.',
+  },
+};

@@ -2,6 +2,7 @@ import backup from './backup';
 import common from './common';
 import csv from './csv';
 import deadlines from './deadlines';
+import jobEntries from './jobEntries';
 import jobs from './jobs';
 import photos from './photos';
 import registerForms from './registerForms';
@@ -20,6 +21,7 @@ export default [
   deadlines,
   settings,
   jobs,
+  jobEntries,
   photos,
   report,
   backup,

@@ -1,1 +1,127 @@
-export default {};
+export default {
+  jobs: {
+    workspaceTitle: '作業',
+    correcting: '訂正中',
+    visitTanks: '同日に作業する貯水槽',
+    list: {
+      label: '作業一覧',
+      all: 'すべて',
+      searchPlaceholder: '物件・顧客・報告書番号',
+      periodExport: '期間を指定して報告書を出力',
+      emptyTitle: '作業はまだありません',
+      emptyMessage:
+        '清掃を工程に沿って記録すると、その場で報告書をお渡しできます。',
+      noMatches: '条件に一致する作業はありません。',
+      showAll: 'すべての作業を表示',
+    },
+    newJob: {
+      title: '新規作業',
+      tank: '貯水槽',
+      otherTanks: '同日に作業する貯水槽',
+      otherTanksHint:
+        '作業は貯水槽ごとに作成され、報告書は1冊にまとめられます。',
+      hasOpenJob: '{{tank}}には未完了の作業（{{date}}）があります。',
+      openJob: 'その作業を開く',
+      crew: '作業体制',
+      create: '作業を開始',
+      createVisit: '{{count}}槽の作業を開始',
+    },
+    start: {
+      newJob: 'この貯水槽の作業を作成',
+      startToday: '本日の作業を開始',
+      resume: '{{date}}の作業を再開',
+      change: '変更',
+      changeLabel: '貯水槽・作業日・作業者・ロットを変更',
+    },
+    segment: {
+      safety: '安全',
+      steps: '工程',
+      chemicals: '薬品',
+      water: '水質',
+      inspection: '点検',
+      finish: '完了',
+    },
+    next: {
+      steps: '次へ：工程写真',
+      water: '次へ：水質検査',
+      inspection: '次へ：点検',
+      finish: '次へ：最終確認',
+    },
+    mark: {
+      done: '記録済み',
+      problem: '要確認',
+      missing: '未撮影{{number}}工程',
+    },
+    details: {
+      title: '作業日時と作業者',
+      workDate: '作業日',
+      startAt: '開始',
+      endAt: '終了',
+      now: '現在時刻',
+      endNextDay: '翌日の{{time}}に終了',
+      workers: '作業従事者',
+    },
+    finish: {
+      title: '確認事項が{{count}}件あります',
+      hint: '現場を離れる前に、タップして確認してください。',
+      readyTitle: 'すべて記録されています',
+      readyHint: '作業日時と作業者を確認して、作業を完了してください。',
+      correctionNotice:
+        '再度完了すると、報告書番号{{reportNumber}}のまま第{{revision}}版として発行されます。',
+      group: {
+        photo: '未撮影の工程',
+        failed: '不適合・警告',
+        invalid: '保存できなかった入力',
+        blank: '未入力の項目',
+        note: '参考',
+      },
+      complete: '作業を完了',
+      confirmTitle: 'このまま完了しますか？',
+      confirm: {
+        photo: '未撮影の{{count}}工程は「写真なし」と印字されます。',
+        failed: '不適合・警告{{count}}件は、記録のとおり印字されます。',
+        invalid: '保存できなかった入力{{count}}件は印字されません。',
+      },
+      completeAnyway: 'このまま完了する',
+      goBack: '戻って修正する',
+    },
+    finding: {
+      safetyChecklist: '安全確認',
+      unticked: '未確認：{{items}}',
+      lowOxygen: '{{oxygenPct}}%（{{minimum}}%未満）',
+      printsNoPhoto: '「写真なし」と印字されます',
+      photoOnOtherDate: '作業日以外の写真があります（{{time}}）',
+      expiredLot: '使用期限切れ（{{date}}）',
+      runningTimer: 'タイマーが計測中です',
+      noChlorineType: '遊離・結合の区分が未選択です',
+      invalid: '{{label}}：「{{text}}」',
+    },
+    completed: {
+      title: '作業完了',
+      reportNumber: '報告書番号 {{reportNumber}}',
+      revision: '第{{revision}}版',
+      nextDue: '次回清掃期限',
+      client: '顧客',
+      generatePdf: '報告書PDFを作成',
+      nextTank: '次へ：{{tank}}',
+      correct: '訂正',
+      correctTitle: 'この作業を訂正しますか？',
+      reopen: '訂正を始める',
+    },
+    delete: {
+      action: '作業を削除',
+      title: 'この作業を削除しますか？',
+      message:
+        'この作業の記録（{{photos}}）をすべて削除します。元に戻すことはできません。',
+      retention:
+        '報告書{{reportNumber}}は発行できなくなり、次回清掃期限は再計算されます。清掃の記録は5年間保存してください。',
+    },
+  },
+  errors: {
+    end_before_start: '終了時刻を開始時刻より前にすることはできません。',
+    correction_in_future:
+      '完了報告済みの作業のため、作業日を未来の日付にはできません。',
+    low_oxygen_kept:
+      '基準未満の酸素濃度は削除できません。誤入力として記録してください。',
+  },
+};

@@ -1,0 +1,58 @@
+import {StyleSheet, View} from 'react-native';
+import {RowGroup} from '../../../components/Card';
+import {FactGrid} from '../../../components/FactGrid';
+import {ListRow} from '../../../components/ListRow';
+import {Notice} from '../../../components/Notice';
+import {isPassBelowNationalStandard} from '../../../domain/chlorine';
+import {
+  isReadingBlank,
+  listAbnormalFields,
+} from '../../../domain/waterReadings';
+import {useText} from '../../../languages/useText';
+import {SPACING} from '../../../theme/metrics';
+import {
+  POINT_ICONS,
+  describeChlorine,
+  getVerdictBadge,
+  listWaterFacts,
+} from './waterText';
+
+/** A collapsed sampling point. Without `onPress` it is read-only, and shows every value. */
+export function PointSummary({reading, onPress}) {
+  const text = useText();
+  const {t, joinDetails, joinList} = text;
+  const badge = getVerdictBadge(reading, text);
+  const abnormalLabels = listAbnormalFields(reading).map(field =>
+    t(`terms.waterField.${field}`),
+  );
+  const isAbnormal = abnormalLabels.length > 0;
+  const hasFacts = !onPress && !isReadingBlank(reading);
+  const hasNote = isPassBelowNationalStandard(reading);
+  const summary = joinDetails(
+    describeChlorine(reading, text),
+    isAbnormal && t('jobs.water.abnormal', {fields: joinList(abnormalLabels)}),
+  );
+  return (
+    <RowGroup>
+      <ListRow
+        icon={POINT_ICONS[reading.point]}
+        tone={isAbnormal ? 'danger' : badge.tone}
+        title={t(`terms.point.${reading.point}`)}
+        subtitle={
+          summary ||
+          (onPress && !reading.isNotApplicable && t('jobs.water.tapToRecord'))
+        }
+        badge={{...badge, icon: undefined}}
+        onPress={onPress}
+      />
+      {(hasFacts || hasNote) && (
+        <View style={styles.details}>
+          {hasFacts && <FactGrid facts={listWaterFacts(reading, text)} />}
+          {hasNote && <Notice message={t('terms.nationalStandardNote')} />}
+        </View>
+      )}
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({details: {gap: SPACING.md, padding: 14}});

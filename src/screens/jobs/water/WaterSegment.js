@@ -1,0 +1,68 @@
+import {useState} from 'react';
+import {RowGroup} from '../../../components/Card';
+import {CheckRow} from '../../../components/CheckRow';
+import {WATER_POINTS} from '../../../domain/enums';
+import {findNextPoint} from '../../../domain/waterReadings';
+import {useJobEntries} from '../../../hooks/useJobEntries';
+import {useText} from '../../../languages/useText';
+import {useListVisitReadingsQuery} from '../../../store/jobsApi';
+import {SegmentBody} from '../workspace/SegmentBody';
+import {PointEditor} from './PointEditor';
+import {PointSummary} from './PointSummary';
+
+export function WaterSegment({job, findings, isReadOnly, initialOwner}) {
+  const {t} = useText();
+  const entries = useJobEntries(job.id);
+  const {data: visitReadings = []} = useListVisitReadingsQuery(job.id, {
+    skip: isReadOnly,
+  });
+  const {contaminationRisk} = job.property;
+  const readings = job.waterReadings.map(reading => ({
+    ...reading,
+    contaminationRisk,
+  }));
+  const [openPoint, setOpenPoint] = useState(
+    () =>
+      [
+        initialOwner,
+        findings.find(({type}) => type === 'invalid_water')?.owner,
+      ].find(owner => WATER_POINTS.includes(owner)) ?? findNextPoint(readings),
+  );
+
+  return (
+    <SegmentBody>
+      {readings.map(reading =>
+        reading.point === openPoint && !isReadOnly ? (
+          <PointEditor
+            key={reading.point}
+            job={job}
+            reading={reading}
+            visitReadings={visitReadings.filter(
+              ({point}) => point === reading.point,
+            )}
+            onFinish={() =>
+              setOpenPoint(findNextPoint(readings, reading.point))
+            }
+          />
+        ) : (
+          <PointSummary
+            key={reading.point}
+            reading={reading}
+            onPress={isReadOnly ? undefined : () => setOpenPoint(reading.point)}
+          />
+        ),
+      )}
+      <RowGroup>
+        <CheckRow
+          title={t('jobs.water.risk')}
+          subtitle={t('jobs.water.riskHint')}
+          isChecked={contaminationRisk}
+          disabled={isReadOnly}
+          onChange={isChecked =>
+            entries.setContaminationRisk({contaminationRisk: isChecked})
+          }
+        />
+      </RowGroup>
+    </SegmentBody>
+  );
+}

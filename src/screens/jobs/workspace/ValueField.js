@@ -1,0 +1,161 @@
+import Check from 'lucide-react-native/icons/check';
+import KeyboardIcon from 'lucide-react-native/icons/keyboard';
+import {useRef, useState} from 'react';
+import {StyleSheet, View, useWindowDimensions} from 'react-native';
+import {AppText} from '../../../components/AppText';
+import {ChoiceButton} from '../../../components/ChoiceButton';
+import {IconButton} from '../../../components/IconButton';
+import {InputBox} from '../../../components/InputBox';
+import {formatDecimal} from '../../../domain/numbers';
+import {useText} from '../../../languages/useText';
+import {SPACING} from '../../../theme/metrics';
+import {useValidatedText} from './useValidatedText';
+
+// Six 48 pt buttons fit in a card from this window width.
+const SIX_COLUMN_WIDTH = 390;
+
+/**
+ * A number with a button for each of `presets` and one for the keypad. A second
+ * tap clears a value. `onChange(value, {isTyped})` receives valid values only.
+ */
+export function ValueField({
+  label,
+  caption = label,
+  unit,
+  presets,
+  schema,
+  value,
+  invalidText,
+  savesOnPause,
+  action,
+  onChange,
+  onInvalidText,
+  style,
+}) {
+  const {t} = useText();
+  const {width} = useWindowDimensions();
+  const [isTyping, setIsTyping] = useState(false);
+  const focusedRef = useRef(null);
+  const input = useValidatedText({
+    schema,
+    value,
+    invalidText,
+    savesOnPause,
+    onValue: typedValue => onChange(typedValue, {isTyped: true}),
+    onInvalidText: keepInvalidText,
+  });
+  const isCustom = value !== null && !presets.includes(value);
+  const isInputShown = isTyping || invalidText !== undefined;
+  const buttonStyle =
+    presets.length > 4 && width < SIX_COLUMN_WIDTH
+      ? styles.wrappedButton
+      : styles.button;
+
+  // The "1" saved on the way to an invalid "15" was never a reading.
+  function keepInvalidText(text) {
+    if (focusedRef.current && focusedRef.current.value !== value) {
+      onChange(focusedRef.current.value, {isTyped: true});
+    }
+    onInvalidText(text);
+  }
+
+  function selectPreset(preset) {
+    const isSecondTap = preset === value && invalidText === undefined;
+    input.resetText('');
+    setIsTyping(false);
+    onChange(isSecondTap ? null : preset, {isTyped: false});
+  }
+
+  function openKeypad() {
+    if (!isInputShown) {
+      input.resetText(formatDecimal(value));
+    }
+    setIsTyping(true);
+  }
+
+  function startTyping() {
+    focusedRef.current = {value};
+    setIsTyping(true);
+  }
+
+  function finishTyping() {
+    input.flushText();
+    focusedRef.current = null;
+    setIsTyping(false);
+  }
+
+  return (
+    <View style={[styles.field, style]}>
+      <View style={styles.caption}>
+        <AppText variant="secondary" style={styles.captionText}>
+          {caption}
+        </AppText>
+        {action}
+      </View>
+      <View role="radiogroup" aria-label={label} style={styles.buttons}>
+        {presets.map(preset => (
+          <ChoiceButton
+            key={preset}
+            label={formatDecimal(preset)}
+            accessibilityLabel={`${label} ${preset}`}
+            isSelected={preset === value}
+            onPress={() => selectPreset(preset)}
+            style={buttonStyle}
+          />
+        ))}
+        <ChoiceButton
+          role="button"
+          icon={KeyboardIcon}
+          label={isCustom ? formatDecimal(value) : undefined}
+          accessibilityLabel={t('jobs.value.type', {label})}
+          aria-valuetext={isCustom ? formatDecimal(value) : undefined}
+          isSelected={isCustom}
+          onPress={openKeypad}
+          style={[buttonStyle, isCustom && styles.customButton]}
+        />
+      </View>
+      {isInputShown && (
+        <InputBox
+          aria-label={t('jobs.value.typed', {label})}
+          autoFocus={isTyping}
+          selectTextOnFocus
+          inputMode="decimal"
+          returnKeyType="done"
+          hasError={Boolean(input.error)}
+          value={input.text}
+          trailing={
+            <>
+              {unit ? <AppText color="textMuted">{unit}</AppText> : null}
+              <IconButton
+                icon={Check}
+                color="accent"
+                label={t('jobs.value.record', {label})}
+                onPress={finishTyping}
+                style={styles.record}
+              />
+            </>
+          }
+          onChangeText={input.changeText}
+          onFocus={startTyping}
+          onBlur={finishTyping}
+        />
+      )}
+      {input.error && (
+        <AppText role="alert" variant="secondary" color="danger">
+          {input.error}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {gap: 6},
+  caption: {flexDirection: 'row', alignItems: 'center'},
+  captionText: {flex: 1},
+  buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
+  button: {flexGrow: 1, flexBasis: 0},
+  wrappedButton: {flexGrow: 1, flexBasis: '30%'},
+  record: {marginRight: -SPACING.md},
+  customButton: {paddingHorizontal: 0},
+});

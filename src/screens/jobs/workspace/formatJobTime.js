@@ -1,0 +1,8 @@
+import {getDatePart, getTimePart} from '../../../domain/dates';
+
+/** Returns the time of `timestamp`, with its date when that is not `workDate`. */
+export function formatJobTime(timestamp, workDate, {formatNearDate}) {
+  const date = getDatePart(timestamp);
+  const time = getTimePart(timestamp);
+  return date === workDate ? time : `${formatNearDate(date, workDate)} ${time}`;
+}
