@@ -53,7 +53,7 @@ export function createNumberSchema({min, max, isInteger = false}) {
     (value >= min && value <= max && (!isInteger || Number.isInteger(value)));
   const code = isInteger ? 'integer_range' : 'number_range';
   return v.pipe(
-    v.nullish(v.union([v.string(), v.number()]), ''),
+    v.nullish(v.union([v.string(), v.number(), v.nan()]), ''),
     v.transform(input =>
       typeof input === 'string' ? parseDecimal(input) : input,
     ),

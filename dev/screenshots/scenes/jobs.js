@@ -63,7 +63,8 @@ async function prepareReading({services: {jobs, jobEntries}}) {
 }
 
 /** Adds an elevated tank to the open job's visit, as a draft. */
-async function prepareVisit({services: {jobs, registers}, adapters}) {
+async function prepareVisit({services: {jobs, limits, registers}, adapters}) {
+  limits.setEntitlement({isPro: true});
   const {property} = await jobs.getCurrentJob();
   const tankId = await registers.createRecord('tank', {
     propertyId: property.id,
