@@ -24,7 +24,7 @@ test('the summary lists each tank with its results and first page', () => {
   const html = renderVisit();
   expect(readTableRow(html, 'Receiving tank')).toEqual([
     'FRP, 24 m³',
-    '1 pass, 2 not measured',
+    '1 pass 2 not measured',
     'None recorded',
     'No. 2027-0004',
     '2',

@@ -8,13 +8,9 @@ const GRAIN_SIZE = {width: 672, height: 504};
 
 /**
  * Writes `photoCount` JPEGs of coloured noise into `directory`, and resolves their
- * paths. They have 12 megapixels unless `size` is given, and no two are equal.
+ * paths. They have 12 megapixels, and no two are equal.
  */
-export async function writeNoisyPhotos(
-  directory,
-  photoCount,
-  size = CAMERA_SIZE,
-) {
+export async function writeNoisyPhotos(directory, photoCount) {
   const noise = {type: 'gaussian', mean: 128, sigma: 24};
   const grain = await sharp({
     create: {
@@ -36,7 +32,7 @@ export async function writeNoisyPhotos(
       );
       await sharp(grain)
         .extract({left: index, top: 0, ...GRAIN_SIZE})
-        .resize(size)
+        .resize(CAMERA_SIZE)
         .jpeg({quality: 92, optimiseCoding: false})
         .toFile(photoPath);
       return photoPath;

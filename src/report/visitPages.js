@@ -29,11 +29,15 @@ function createVisitSection(jobs, latestJob, {t, formatDate, joinList}) {
   ]);
 }
 
+function createSummaryCell({phrases, isAlert}) {
+  return {text: phrases.join('\n'), isAlert};
+}
+
 function createTankSection(jobs, pageNumbers, text) {
   const {t, formatTank} = text;
   return {
     title: t('report.document.tanksInReport'),
-    columnWidths: [150, 142, 130, 118, 106, 56],
+    columnWidths: [150, 140, 120, 118, 118, 56],
     headings: [
       t('report.document.tank'),
       t('report.document.specification'),
@@ -45,8 +49,8 @@ function createTankSection(jobs, pageNumbers, text) {
     rows: jobs.map((job, index) => [
       {text: formatTank(job.tank), style: 'strong'},
       {text: formatSpecification(job.tank, text)},
-      summarizeChlorine([job], text),
-      summarizeDefects([job], text),
+      createSummaryCell(summarizeChlorine([job], text)),
+      createSummaryCell(summarizeDefects([job], text)),
       {text: formatReportNumber(job, text)},
       {text: String(pageNumbers[index] ?? '')},
     ]),

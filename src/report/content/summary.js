@@ -8,6 +8,7 @@ const VERDICTS = ['fail', 'pass', 'unjudged', 'not_measured'];
 const CARD_WIDTH = (PAGE_WIDTH - 2 * GAP) / 3;
 // The padding and border of `.card`.
 const CARD_INSET = {x: 2 * GAP + 2, y: 14};
+const CARD_TEXT_WIDTH = CARD_WIDTH - CARD_INSET.x;
 
 function listVerdicts({waterReadings, property: {contaminationRisk}}) {
   return waterReadings
@@ -28,18 +29,18 @@ function formatCounts(values, kinds, formatCount) {
     );
 }
 
-export function summarizeChlorine(jobs, {t, joinList}) {
+export function summarizeChlorine(jobs, {t}) {
   const verdicts = jobs.flatMap(listVerdicts);
   const counts = formatCounts(verdicts, VERDICTS, (verdict, total) =>
     t(`report.verdictTotal.${verdict}`, {total}),
   );
   return {
-    text: joinList(counts) || t('terms.verdict.not_applicable'),
+    phrases: counts.length > 0 ? counts : [t('terms.verdict.not_applicable')],
     isAlert: verdicts.includes('fail'),
   };
 }
 
-export function summarizeDefects(jobs, {t, joinList}) {
+export function summarizeDefects(jobs, {t}) {
   const severities = jobs
     .flatMap(job => job.defects)
     .map(each => each.severity);
@@ -49,17 +50,19 @@ export function summarizeDefects(jobs, {t, joinList}) {
     (severity, count) => t(`report.severityCount.${severity}`, {count}),
   );
   return {
-    text: joinList(counts) || t('report.document.noDefects'),
+    phrases: counts.length > 0 ? counts : [t('report.document.noDefects')],
     isAlert: severities.includes('urgent'),
   };
 }
 
-function createCard(label, {text, isAlert}) {
-  const textWidth = CARD_WIDTH - CARD_INSET.x;
+/** The phrases share a line when they fit, and otherwise take one each. */
+function createCard(label, {phrases, isAlert}, {joinList}) {
+  const wrapFigure = figure => wrapText(figure, 'figure', CARD_TEXT_WIDTH);
+  const joinedLines = wrapFigure(joinList(phrases));
   const column = createTextColumn(
     [
-      ...wrapText(label, 'muted', textWidth),
-      ...wrapText(text, 'figure', textWidth),
+      ...wrapText(label, 'muted', CARD_TEXT_WIDTH),
+      ...(joinedLines.length === 1 ? joinedLines : phrases.flatMap(wrapFigure)),
     ],
     CARD_WIDTH,
     isAlert ? 'card alert' : 'card',
@@ -70,14 +73,18 @@ function createCard(label, {text, isAlert}) {
 /** The three results that an owner looks for first. `jobs` share a work date. */
 export function layOutSummaryCards(jobs, text) {
   const {t, formatDate} = text;
+  const nextDue = {phrases: [formatDate(jobs[0].nextDueOn, 'document')]};
   return layOutColumns([
     createCard(
       t('terms.waterField.chlorineMgL'),
       summarizeChlorine(jobs, text),
+      text,
     ),
-    createCard(t('report.document.defects'), summarizeDefects(jobs, text)),
-    createCard(t('report.document.nextDue'), {
-      text: formatDate(jobs[0].nextDueOn, 'document'),
-    }),
+    createCard(
+      t('report.document.defects'),
+      summarizeDefects(jobs, text),
+      text,
+    ),
+    createCard(t('report.document.nextDue'), nextDue, text),
   ]);
 }

@@ -32,11 +32,9 @@ function createVerdictCell(reading, t) {
 }
 
 function createSensoryCell(result, t) {
-  const isAlert = result === 'abnormal';
   return {
     text: result && t(`terms.sensoryResult.${result}`),
-    style: isAlert ? 'strong' : 'body',
-    isAlert,
+    isAlert: result === 'abnormal',
   };
 }
 

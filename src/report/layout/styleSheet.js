@@ -19,7 +19,7 @@ const COLORS = {
   accent: '#065f40',
   tint: '#edf4f0',
   border: '#9fa8a3',
-  alert: '#a31818',
+  alert: '#8c1010',
   backdrop: '#777777',
 };
 const BORDER = `${BORDER_WIDTH}px solid ${COLORS.border}`;

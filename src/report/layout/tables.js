@@ -1,6 +1,7 @@
 // A section is `{title, columnWidths, headings, rows, notes}`; `headings` and
 // `notes` are optional. A row is an array of cells, and a cell is
-// `{text, style, span, isLabel, isAlert}`, all optional.
+// `{text, style, span, isLabel, isAlert}`, all optional. An alert is bold and
+// boxed as well as red, so that it stands out in monochrome.
 import {markup} from '../markup';
 import {BORDER_WIDTH, CELL_PADDING, PAGE_WIDTH, sumHeights} from './metrics';
 import {renderLines, wrapParagraphs, wrapText} from './text';
@@ -23,10 +24,14 @@ function createRow(cells) {
 export function layOutRow(cells, columnWidths) {
   const unusedWidths = [...columnWidths];
   return createRow(
-    cells.map(({text, style = 'body', span = 1, ...flags}) => {
+    cells.map(({text, style = 'body', span = 1, isLabel, isAlert}) => {
       const width = unusedWidths.splice(0, span).reduce((a, b) => a + b);
-      const lines = wrapParagraphs(text, style, width - CELL_INSET);
-      return {...flags, span, lines};
+      const lines = wrapParagraphs(
+        text,
+        isAlert ? 'strong' : style,
+        width - CELL_INSET,
+      );
+      return {lines, span, isLabel, isAlert};
     }),
   );
 }
@@ -60,7 +65,7 @@ export function layOutNotes(notes) {
 function renderCell({lines, span, isLabel, isAlert}) {
   return isLabel
     ? markup`<th colspan="${span}">${renderLines(lines)}</th>`
-    : markup`<td colspan="${span}" class="${isAlert ? 'alert' : ''}">${renderLines(lines)}</td>`;
+    : markup`<td colspan="${span}" class="${isAlert && lines.length > 0 ? 'alert' : ''}">${renderLines(lines)}</td>`;
 }
 
 export function renderTable(rows, columnWidths) {
