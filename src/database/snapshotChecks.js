@@ -1,7 +1,7 @@
 // Checks of a database that came from outside the app.
 import * as v from 'valibot';
 import {isPhotoPath} from '../domain/backupFormat';
-import {selectColumnNames, selectTableNames} from './snapshots';
+import {selectTables} from './snapshots';
 
 const DATE_COLUMN_PATTERN = /(^|_)(on|date|expiry)$/;
 
@@ -31,35 +31,34 @@ export async function hasOnlyPlainTables(snapshot) {
   return activeObject === null;
 }
 
-/** Returns `[{table, columns}]`, sorted, so that two schemas can be compared. */
-export async function selectSchemaOutline(database) {
-  const outline = [];
-  for (const table of (await selectTableNames(database)).sort()) {
-    const columns = await selectColumnNames(database, table);
-    outline.push({table, columns: columns.sort()});
-  }
-  return outline;
+export async function hasSameTables(snapshot, liveTables) {
+  const describeTables = tables =>
+    tables
+      .map(table => JSON.stringify(table))
+      .sort()
+      .join();
+  return (
+    describeTables(await selectTables(snapshot)) === describeTables(liveTables)
+  );
 }
 
-async function hasValidDates(snapshot, outline) {
-  for (const {table, columns} of outline) {
-    const conditions = columns
+async function hasValidDates(snapshot, liveTables) {
+  const conditions = liveTables.flatMap(({name, columns}) =>
+    columns
       .filter(column => DATE_COLUMN_PATTERN.test(column))
-      .map(column => `date(${column}, '+0 days') IS NOT ${column}`);
-    const invalidRow =
-      conditions.length > 0 &&
-      (await snapshot.selectOne(
-        `SELECT 1 FROM ${table} WHERE ${conditions.join(' OR ')} LIMIT 1`,
-      ));
-    if (invalidRow) {
-      return false;
-    }
-  }
-  return true;
+      .map(
+        column =>
+          `EXISTS (SELECT 1 FROM ${name} WHERE date(${column}, '+0 days') IS NOT ${column})`,
+      ),
+  );
+  const {hasInvalidDate} = await snapshot.selectOne(
+    `SELECT ${conditions.join(' OR ')} AS has_invalid_date`,
+  );
+  return !hasInvalidDate;
 }
 
-/** Checks the values that become file paths or are parsed. `outline` is the live schema's. */
-export async function hasValidValues(snapshot, outline) {
+/** Checks the values that become file paths or are parsed. */
+export async function hasValidValues(snapshot, liveTables) {
   const photos = await snapshot.selectAll('SELECT file_path FROM photos');
   const jobs = await snapshot.selectAll(
     'SELECT id, status, snapshot FROM jobs',
@@ -74,6 +73,6 @@ export async function hasValidValues(snapshot, outline) {
     photos.every(photo => isPhotoPath(photo.filePath)) &&
     jobs.every(isValidJob) &&
     reminders.every(row => v.is(REMINDER_OFFSETS_SCHEMA, row.offsetsDays)) &&
-    hasValidDates(snapshot, outline)
+    hasValidDates(snapshot, liveTables)
   );
 }

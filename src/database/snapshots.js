@@ -3,21 +3,20 @@ import {openDatabase, runInTransaction} from './openDatabase';
 
 const DEVICE_TABLE = 'device_state';
 
-/** The app's tables in creation order, so parents precede their children. */
-export async function selectTableNames(database) {
-  const tables = await database.selectAll(
-    `SELECT name FROM main.sqlite_master
-    WHERE type = 'table' AND name NOT GLOB 'sqlite_*' ORDER BY rowid`,
+/** Returns `[{name, columns}]` in creation order, so parents precede their children. */
+export async function selectTables(database) {
+  const rows = await database.selectAll(
+    `SELECT tables.name AS table_name, columns.name AS column_name
+    FROM main.sqlite_master AS tables, pragma_table_info(tables.name, 'main') AS columns
+    WHERE tables.type = 'table' AND tables.name NOT GLOB 'sqlite_*'
+    ORDER BY tables.rowid, columns.name`,
   );
-  return tables.map(table => table.name);
-}
-
-export async function selectColumnNames(database, table) {
-  const columns = await database.selectAll(
-    "SELECT name FROM pragma_table_info(?, 'main')",
-    [table],
-  );
-  return columns.map(column => column.name);
+  return [...new Set(rows.map(row => row.tableName))].map(name => ({
+    name,
+    columns: rows
+      .filter(row => row.tableName === name)
+      .map(row => row.columnName),
+  }));
 }
 
 /** False when SQLite finds damage, whether it reports it as a row or as an error. */
@@ -59,19 +58,18 @@ export async function hasBrokenReferences(database) {
 }
 
 async function copyAttachedRows(transaction) {
-  const tables = (await selectTableNames(transaction)).filter(
-    table => table !== DEVICE_TABLE,
+  const tables = (await selectTables(transaction)).filter(
+    ({name}) => name !== DEVICE_TABLE,
   );
   await transaction.execute('PRAGMA defer_foreign_keys = ON');
-  for (const table of [...tables].reverse()) {
-    await transaction.execute(`DELETE FROM main.${table}`);
+  for (const {name} of [...tables].reverse()) {
+    await transaction.execute(`DELETE FROM main.${name}`);
   }
-  for (const table of tables) {
-    const columnList = (await selectColumnNames(transaction, table)).join(', ');
+  for (const {name, columns} of tables) {
     // Lists rely on insertion order.
     await transaction.execute(
-      `INSERT INTO main.${table} (${columnList})
-      SELECT ${columnList} FROM snapshot.${table} ORDER BY rowid`,
+      `INSERT INTO main.${name} (${columns.join(', ')})
+      SELECT ${columns.join(', ')} FROM snapshot.${name} ORDER BY rowid`,
     );
   }
   // Android cannot roll back after a COMMIT that a deferred key refuses.

@@ -25,7 +25,7 @@ const MAX_PHOTO_MEGABYTES = 50;
 const MAX_ENTRY_COUNT = 200000;
 const MAX_SHOWN_PATH_LENGTH = 80;
 
-const PHOTO_PATH_PATTERN = /^\d{4}-\d{2}\/[\da-f-]{36}\.jpg$/;
+const PHOTO_PATH_PATTERN = /^\d{4}-\d{2}\/[\w-]{1,64}\.jpg$/;
 const MONTH_DIRECTORY_PATTERN = /^\d{4}-\d{2}\/?$/;
 const ESCAPING_PATH_PATTERN = /^\/|\\|:|(^|\/)\.\.(\/|$)/;
 const TIMESTAMP_PATTERN =

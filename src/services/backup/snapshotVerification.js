@@ -5,13 +5,14 @@ import {
 import {getSchemaVersion, migrateDatabase} from '../../database/migrations';
 import {
   hasOnlyPlainTables,
+  hasSameTables,
   hasValidValues,
-  selectSchemaOutline,
 } from '../../database/snapshotChecks';
 import {
   hasBrokenReferences,
   isDatabaseIntact,
   runOnSnapshot,
+  selectTables,
 } from '../../database/snapshots';
 import {
   COUNT_NAMES,
@@ -26,7 +27,7 @@ function assertUnaltered(isValid) {
   }
 }
 
-async function checkAndMigrate(snapshot, manifest, liveOutline) {
+async function checkAndMigrate(snapshot, manifest, liveTables) {
   assertUnaltered(await hasOnlyPlainTables(snapshot));
   assertUnaltered(await isDatabaseIntact(snapshot));
   assertUnaltered(
@@ -34,14 +35,13 @@ async function checkAndMigrate(snapshot, manifest, liveOutline) {
   );
   await migrateDatabase(snapshot);
 
-  const outline = await selectSchemaOutline(snapshot);
-  assertUnaltered(JSON.stringify(outline) === JSON.stringify(liveOutline));
+  assertUnaltered(await hasSameTables(snapshot, liveTables));
   const counts = await selectContentCounts(snapshot);
   assertUnaltered(
     COUNT_NAMES.every(name => counts[name] === manifest.counts[name]),
   );
   assertUnaltered(!(await hasBrokenReferences(snapshot)));
-  assertUnaltered(await hasValidValues(snapshot, liveOutline));
+  assertUnaltered(await hasValidValues(snapshot, liveTables));
   return selectPhotoFiles(snapshot);
 }
 
@@ -53,10 +53,10 @@ export async function prepareSnapshot({adapters, database}, path, manifest) {
     (await fileSystem.getFileSize(path)) === manifest.database.byteSize &&
       (await fileSystem.hashFile(path)) === manifest.database.sha256,
   );
-  const liveOutline = await selectSchemaOutline(database);
+  const liveTables = await selectTables(database);
   try {
     return await runOnSnapshot(adapters.database, path, snapshot =>
-      checkAndMigrate(snapshot, manifest, liveOutline),
+      checkAndMigrate(snapshot, manifest, liveTables),
     );
   } catch {
     await assertFreeSpace(fileSystem);
