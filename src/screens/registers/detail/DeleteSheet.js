@@ -33,29 +33,30 @@ export function DeleteSheet({type, id, name, onDelete, onArchive, onClose}) {
         {t(`registers.deletion.message.${type}`)}
       </AppText>
       {jobCount > 0 && (
-        <>
-          <Notice
-            tone="danger"
-            title={t('registers.deletion.counts', {
-              jobs: t('registers.count.job', {count: jobCount}),
-              photos: t('common.photoCount', {count: photoCount}),
-            })}
-            message={t('registers.deletion.retention')}
-          />
-          <TextField
-            label={t('registers.deletion.typeWord', {word})}
-            value={typedText}
-            onChangeText={setTypedText}
-            autoCapitalize="characters"
-            autoCorrect={false}
-          />
-        </>
+        <Notice
+          tone="danger"
+          title={t('registers.deletion.counts', {
+            jobs: t('registers.count.job', {count: jobCount}),
+            photos: t('common.photoCount', {count: photoCount}),
+          })}
+          message={t('registers.deletion.retention')}
+        />
       )}
     </ScrollView>
   );
 
+  // The field is in the footer, which the keyboard never covers.
   const footer = (
     <>
+      {query.data?.jobCount > 0 && (
+        <TextField
+          label={t('registers.deletion.typeWord', {word})}
+          value={typedText}
+          onChangeText={setTypedText}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+      )}
       <Button
         variant="danger"
         label={t('registers.deletion.confirm')}

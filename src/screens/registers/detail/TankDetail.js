@@ -10,6 +10,7 @@ import {
 } from '../../../store/jobsApi';
 import {useListTanksQuery} from '../../../store/registersApi';
 import {SEVERITY_TONES} from '../../../theme/palettes';
+import {StartJobAction} from '../../jobs/StartJobAction';
 import {JobRow} from '../../shared/JobRow';
 import {formatCapacity} from '../rowTexts';
 import {useDeadlineIndex} from '../useDeadlineIndex';
@@ -85,6 +86,7 @@ export function TankDetail({
         name: summary?.propertyName,
       }}
       hasArchivedParent={summary?.hasArchivedParent}
+      action={<StartJobAction tankId={tank.id} />}
       list={{
         sections: [{title: t('registers.tank.history'), items: jobs}],
         renderRow: renderJob,
