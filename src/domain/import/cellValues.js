@@ -17,11 +17,13 @@ const KIND_PATTERNS = {
   elevated: /高置|高架|elevated/,
 };
 
-const AMOUNT_PATTERN = /^([\d.,-]+)\s*(.*)$/;
+const AMOUNT_PATTERN = /^([\d.,-]+(?:e[+-]\d+)?)\s*(\S*)$/;
+const SCIENTIFIC_PATTERN = /^\d(\.\d+)?e[+-]\d+$/;
 const THOUSANDS_PATTERN = /^\d{1,3}(,\d{3})+(\.\d+)?$/;
 // A tonne of water is a cubic metre.
 const CUBIC_METRE_PATTERN = /^(m\^?3|立米|立方メートル|t|トン|kl)$/;
-const LITRE_PATTERN = /(^|[([【\s])(l|litres?|liters?|リットル)($|[)\]】])/;
+const LITRE_PATTERN = /^(l|litres?|liters?|リットル)$/;
+const HEADER_UNIT_PATTERN = /([a-z]+|リットル)\s*[)\]】]/;
 
 const normalizeValue = text => text.normalize('NFKC').toLowerCase().trim();
 
@@ -43,20 +45,26 @@ function parseKind(text) {
   return kinds[0];
 }
 
-/** A number without a unit takes that of its header. */
-function parseCapacity(text, {header}) {
-  const [, amountText, unit] = AMOUNT_PATTERN.exec(text) ?? [];
-  const isLitres = LITRE_PATTERN.test(unit || normalizeValue(header));
-  if (!amountText || (unit && !isLitres && !CUBIC_METRE_PATTERN.test(unit))) {
-    throw new AppError('unreadable_capacity');
+function parseAmount(text, isLitres) {
+  if (SCIENTIFIC_PATTERN.test(text)) {
+    return Number(text);
   }
   // "1,200" may be 1.2 m³, but no tank holds 1.2 litres.
   const hasThousandsSeparator =
-    THOUSANDS_PATTERN.test(amountText) &&
-    (isLitres || amountText.includes('.'));
-  const amount = parseDecimal(
-    hasThousandsSeparator ? amountText.replaceAll(',', '') : amountText,
-  );
+    THOUSANDS_PATTERN.test(text) && (isLitres || text.includes('.'));
+  return parseDecimal(hasThousandsSeparator ? text.replaceAll(',', '') : text);
+}
+
+/** A number without a unit takes that of its header. */
+function parseCapacity(text, {header}) {
+  const [, amountText, unit] = AMOUNT_PATTERN.exec(text) ?? [];
+  const headerUnit = HEADER_UNIT_PATTERN.exec(normalizeValue(header))?.[1];
+  const isLitres = LITRE_PATTERN.test(unit || headerUnit || '');
+  const isKnownUnit = !unit || isLitres || CUBIC_METRE_PATTERN.test(unit);
+  const amount = amountText ? parseAmount(amountText, isLitres) : NaN;
+  if (Number.isNaN(amount) || !isKnownUnit) {
+    throw new AppError('unreadable_capacity');
+  }
   return parseInput(
     REGISTER_SCHEMAS.tank.entries.capacityM3,
     isLitres ? amount / 1000 : amount,

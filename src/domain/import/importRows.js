@@ -3,11 +3,17 @@ import {findKindInName, parseCell} from './cellValues';
 import {IMPORT_FIELDS, describeColumns, getHeaderCells} from './columnMapping';
 
 const TOTAL_PATTERN = /^((grand |sub)?totals?|[合小総]?\s*計):?$/i;
+const SUM_PATTERN = /^[\d.,]+ ?(m3|m³|㎥|件|基)?$/;
+
+function isTotalRow(cells) {
+  const [label, ...sums] = cells.filter(Boolean);
+  return TOTAL_PATTERN.test(label) && sums.every(sum => SUM_PATTERN.test(sum));
+}
 
 /** A total, or the header again at the top of a printed page. */
 function isLayoutRow(cells, headerCells) {
   return (
-    TOTAL_PATTERN.test(cells.find(Boolean)) ||
+    isTotalRow(cells) ||
     cells.every((cell, index) => cell === (headerCells[index] ?? ''))
   );
 }

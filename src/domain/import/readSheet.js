@@ -36,11 +36,17 @@ function splitRows(text, delimiter, maxRowCount) {
 
 /** Title rows mislead Papa's own guess, so this takes the delimiter that gives the best header. */
 function findDelimiter(text) {
-  const [best] = DELIMITERS.flatMap(delimiter => {
+  const candidates = DELIMITERS.map(delimiter => {
     const rows = splitRows(text, delimiter, MAX_HEADER_INDEX);
-    return rows.length > 0 ? [{delimiter, ...findHeader(rows)}] : [];
-  }).sort((a, b) => b.fieldCount - a.fieldCount || b.cellCount - a.cellCount);
-  return best?.delimiter ?? DELIMITERS[0];
+    if (rows.length === 0) {
+      throw new AppError('import_empty');
+    }
+    return {delimiter, ...findHeader(rows)};
+  });
+  candidates.sort(
+    (a, b) => b.fieldCount - a.fieldCount || b.cellCount - a.cellCount,
+  );
+  return candidates[0].delimiter;
 }
 
 /** Returns the non-empty rows of a CSV file as `[{rowNumber, cells}]`, or throws an `AppError`. */
@@ -56,9 +62,6 @@ export function readSheet(bytes) {
 
   const maxRowCount = MAX_ROW_COUNT + MAX_HEADER_INDEX + 1;
   const rows = splitRows(text, findDelimiter(text), maxRowCount);
-  if (rows.length === 0) {
-    throw new AppError('import_empty');
-  }
   // Papa reads on to the next quote, so the rows that follow cannot be trusted.
   const invalidRow = rows.find(row => row.hasInvalidQuotes);
   if (invalidRow) {

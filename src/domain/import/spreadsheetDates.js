@@ -18,8 +18,7 @@ const TIME_PATTERN =
   /[ t]\d{1,2}:\d{2}(:\d{2}(\.\d+)?)? ?([ap]m|z|[+-]\d{2}:?\d{2})?$/;
 const WEEKDAY_PATTERN =
   /\((.|.曜日?|[a-z]{3})\)|[月火水木金土日]曜日?|^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
-const ERA_PATTERN =
-  /^([令和平成昭rhs]{1,2})[. ]?(元|\d{1,2})\D+(\d{1,2})\D+(\d{1,2})日?$/;
+const ERA_PATTERN = /^([令和平成昭rhs]{1,2})\.? ?(元|\d{1,2})(.+)$/;
 const COMPACT_PATTERN = /^(\d{4})(\d{2})(\d{2})$/;
 const SERIAL_PATTERN = /^[2-6]\d{4}(\.\d+)?$/;
 const ORDINAL_PATTERN = /(\d)(st|nd|rd|th)/;
@@ -34,14 +33,18 @@ function createDate(year, month, day) {
   return date;
 }
 
-function parseEraDate([, eraName, yearText, month, day]) {
+const splitParts = text => text.split(SEPARATOR_PATTERN).filter(Boolean);
+const isNumeric = text => /^\d+$/.test(text);
+
+function parseEraDate([, eraName, yearText, monthDayText]) {
+  const parts = splitParts(monthDayText);
   const era = ERAS.find(({names}) => names.includes(eraName));
-  if (!era) {
+  if (!era || parts.length !== 2 || !parts.every(isNumeric)) {
     throw new AppError('unreadable_date');
   }
   const eraYear = yearText === '元' ? 1 : Number(yearText);
   const firstYear = Number(era.firstDate.slice(0, 4));
-  const date = createDate(firstYear + eraYear - 1, month, day);
+  const date = createDate(firstYear + eraYear - 1, ...parts);
   if (date < era.firstDate || date > era.lastDate) {
     throw new AppError('invalid_date');
   }
@@ -55,7 +58,7 @@ function findMonthNumber(text) {
 }
 
 function parseDateParts(parts) {
-  const numbers = parts.filter(part => /^\d+$/.test(part));
+  const numbers = parts.filter(isNumeric);
   const namedMonth = parts.map(findMonthNumber).find(Boolean);
   if (parts.length !== 3 || numbers.length !== (namedMonth ? 2 : 3)) {
     throw new AppError('unreadable_date');
@@ -94,7 +97,6 @@ export function parseSpreadsheetDate(text) {
     return parseEraDate(eraMatch);
   }
   return parseDateParts(
-    COMPACT_PATTERN.exec(dateText)?.slice(1) ??
-      dateText.split(SEPARATOR_PATTERN).filter(Boolean),
+    COMPACT_PATTERN.exec(dateText)?.slice(1) ?? splitParts(dateText),
   );
 }

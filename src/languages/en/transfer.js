@@ -29,7 +29,7 @@ export default {
       },
       choose: {
         title: 'Choose the file here',
-        message: 'Up to {{megabytes}} MB and {{maxRowCount}} rows.',
+        message: 'Up to {{megabytes}} MB and {{maxRowCount, number}} rows.',
       },
     },
     template: 'Template',
@@ -78,7 +78,7 @@ export default {
       invalid: 'No problems were found.',
     },
     propertyOnly: 'Property only',
-    lastCleaned: 'cleaned {{date}}',
+    lastCleaned: 'Last cleaned {{date}}',
     counts: {
       client_one: '{{count}} client',
       client_other: '{{count}} clients',
@@ -96,18 +96,18 @@ export default {
     skippedRows_other: '{{count}} rows with problems are left out',
     skippedRowsHint:
       'Correct the file and import it again. Nothing is added twice.',
-    overLimit: 'This file passes the free plan’s limits',
+    overLimit: 'This file exceeds the free plan',
     overLimitMessage:
       'You would have {{totals}}. The free plan holds {{limits}}. Subscribe to import the whole file.',
     seePlans: 'See plans',
     importRows_one: 'Import {{count}} row',
     importRows_other: 'Import {{count}} rows',
     done: 'Import complete',
-    doneMessage: 'Each last-cleaned date now counts toward a deadline on Home.',
+    doneMessage: 'Home now shows when each tank is next due.',
     showDeadlines: 'See deadlines',
   },
   search: {
-    placeholder: 'Name, address or report no.',
+    placeholder: 'Name or report no.',
     title: 'Find any record',
     hint: 'Search clients, properties and tanks by name or address, and reports by number.',
     noResults: 'No results',
@@ -135,10 +135,11 @@ export default {
     import_not_csv:
       'This is not a CSV file. Save the sheet as CSV, and choose that file here.',
     import_empty: 'The file is empty.',
+    import_no_rows: 'The file has a header, but no rows under it.',
     import_too_large:
       'The file is larger than {{megabytes}} MB. Split it and import each part.',
     import_too_many_rows:
-      'The file has more than {{maxRowCount}} rows. Split it and import each part.',
+      'The file has more than {{maxRowCount, number}} rows. Split it and import each part.',
     import_invalid_quotes:
       'A quotation mark in row {{rowNumber}} is out of place. Correct that row, or save the file again from Excel.',
     missing_property_column: 'Choose the column that holds the property name.',
@@ -152,7 +153,7 @@ export default {
     unknown_kind:
       'Enter either “Receiving tank” or “Elevated tank”, with one row for each tank.',
     unreadable_capacity:
-      'Enter one number in cubic metres or litres, such as 24 or 24000 L.',
+      'Enter one number in cubic metres or litres, without thousands separators, such as 24 or 24000 L.',
     unreadable_date: 'Enter the year, month and day, such as 2026/5/10.',
     ambiguous_date:
       'This date can be read in several ways. Start with the full year, such as 2026/5/10.',

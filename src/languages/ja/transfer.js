@@ -2,7 +2,7 @@ export default {
   csvExport: {
     title: 'CSV書き出し',
     intro:
-      'Excelなどの表計算ソフトで開けるファイルを作成します。写真は含まれず、バックアップの代わりにはなりません。',
+      'Excelなどで開けるファイルを作成します。写真は含まれず、バックアップの代わりにはなりません。',
     groups: {registers: '台帳', jobs: '作業記録'},
     exportAll: 'すべてZIPで書き出す',
     writing: '書き出しています',
@@ -21,15 +21,16 @@ export default {
     steps: {
       arrange: {
         title: '貯水槽1基につき1行',
-        message: '列の順序は自由です。必須は物件名だけです。',
+        message: '列の順序は自由。必須は物件名だけです。',
       },
       save: {
         title: 'CSV形式で保存',
-        message: 'Excelの「名前を付けて保存」でCSVを選びます。',
+        message: 'Excelの保存形式で「CSV」を選びます。',
       },
       choose: {
         title: 'ここでファイルを選択',
-        message: '{{megabytes}} MB・{{maxRowCount}}行まで取り込めます。',
+        message:
+          '{{megabytes}} MB・{{maxRowCount, number}}行まで取り込めます。',
       },
     },
     template: 'ひな形',
@@ -77,7 +78,7 @@ export default {
       invalid: '修正が必要な行はありません。',
     },
     propertyOnly: '物件のみ',
-    lastCleaned: '前回{{date}}',
+    lastCleaned: '前回清掃 {{date}}',
     counts: {
       client: '顧客{{count}}件',
       property: '物件{{count}}件',
@@ -96,7 +97,7 @@ export default {
     seePlans: 'プランを見る',
     importRows: '{{count}}行を取り込む',
     done: '取り込みが完了しました',
-    doneMessage: '前回清掃日をもとに、次回の清掃期限がホームに表示されます。',
+    doneMessage: '次回の清掃期限はホームで確認できます。',
     showDeadlines: '期限を確認',
   },
   search: {
@@ -128,10 +129,11 @@ export default {
     import_not_csv:
       'CSVファイルではありません。CSV形式で保存したファイルを選択してください。',
     import_empty: 'ファイルにデータがありません。',
+    import_no_rows: '見出しの下にデータの行がありません。',
     import_too_large:
       'ファイルが{{megabytes}} MBを超えています。分割して取り込んでください。',
     import_too_many_rows:
-      '{{maxRowCount}}行を超えています。分割して取り込んでください。',
+      '{{maxRowCount, number}}行を超えています。分割して取り込んでください。',
     import_invalid_quotes:
       '{{rowNumber}}行目の引用符（"）が正しく閉じていません。その行を修正するか、Excelで保存し直してください。',
     missing_property_column: '物件名が入っている列を選んでください。',
@@ -145,7 +147,7 @@ export default {
     unknown_kind:
       '「受水槽」か「高置水槽」のどちらかを、1基につき1行で入力してください。',
     unreadable_capacity:
-      '「24」「24㎥」「24000L」のように、数値を1つ入力してください。',
+      '「24」「24㎥」「24000L」のように、桁区切りのない数値を1つ入力してください。',
     unreadable_date: '「2026/5/10」のように、年月日を入力してください。',
     ambiguous_date:
       '複数の読み方ができる日付です。「2026/5/10」や「R8.5.10」の形で入力してください。',

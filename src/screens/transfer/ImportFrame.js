@@ -1,4 +1,5 @@
 import FileUp from 'lucide-react-native/icons/file-up';
+import {StyleSheet, View} from 'react-native';
 import {Header} from '../../components/Header';
 import {IconButton} from '../../components/IconButton';
 import {Notice} from '../../components/Notice';
@@ -44,7 +45,14 @@ export function ImportFrame({flow, title, footer, children}) {
         </Header>
       }
       footer={dockedContent}>
-      {children}
+      <View style={[styles.body, isRunning && styles.inactive]}>
+        {children}
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  body: {flex: 1},
+  inactive: {opacity: 0.5, pointerEvents: 'none'},
+});

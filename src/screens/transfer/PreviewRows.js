@@ -16,8 +16,6 @@ export function RecordRow({row, isNew}) {
     kind ? formatTank({kind, name: tankName}) : tankName,
     row.material,
     formatCapacity(row.capacityM3),
-    lastCleanedOn &&
-      t('csvImport.lastCleaned', {date: formatDate(lastCleanedOn)}),
   );
   const lines = [
     joinDetails(
@@ -25,6 +23,8 @@ export function RecordRow({row, isNew}) {
       clientName !== propertyName && clientName,
     ),
     isTank ? tankDetails : t('csvImport.propertyOnly'),
+    lastCleanedOn &&
+      t('csvImport.lastCleaned', {date: formatDate(lastCleanedOn)}),
   ];
   return (
     <ListRow

@@ -7,9 +7,11 @@ import {JobRow} from '../shared/JobRow';
 
 const TEXT_GETTERS = {
   client: client => ({title: client.name, subtitle: client.contact}),
-  property: (property, {joinDetails}) => ({
+  property: property => ({
     title: property.name,
-    subtitle: joinDetails(property.clientName, property.location),
+    subtitle: [property.clientName, property.location]
+      .filter(Boolean)
+      .join('\n'),
   }),
   tank: (tank, {formatTank, joinDetails}) => ({
     title: formatTank(tank),

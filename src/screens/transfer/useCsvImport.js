@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useDispatch} from 'react-redux';
 import {needsReview, proposeMapping} from '../../domain/import/columnMapping';
 import {useAdapters} from '../../hooks/AppContext';
+import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useTask} from '../../hooks/useTask';
 import {api} from '../../store/api';
 
@@ -17,6 +18,8 @@ export function useCsvImport() {
   const [activity, setActivity] = useState(null);
   const updateState = changes =>
     setState(current => ({...current, ...changes}));
+
+  useDiscardGuard(Boolean(state.isMappingEdited) && state.step !== 'done');
 
   function runActivity(name, work) {
     setActivity(name);
@@ -42,7 +45,7 @@ export function useCsvImport() {
           return null;
         }
         setState({step: 'intro', fileName: file.name});
-        return csvImport.readFile(file, controls);
+        return csvImport.readPickedFile(file, controls);
       },
     );
     if (result) {
@@ -77,7 +80,7 @@ export function useCsvImport() {
     chooseFile,
     importRows,
     editMapping: () => updateState({step: 'mapping'}),
-    setMapping: mapping => updateState({mapping}),
+    setMapping: mapping => updateState({mapping, isMappingEdited: true}),
     confirmMapping: () => showPreview(state.sheetRows, state.mapping),
   };
 }

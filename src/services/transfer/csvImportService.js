@@ -38,7 +38,7 @@ function countRecords({client, property, tank}) {
 export function createCsvImportService({adapters, database, limits}) {
   const {clock, fileSystem} = adapters;
 
-  /** Resolves the sheet rows of a picked file, or rejects with the reason for refusing it. */
+  /** Resolves the sheet rows of a file, or rejects with the reason for refusing it. */
   async function readFile({path, byteSize}, task = {}) {
     if (byteSize === 0) {
       throw new AppError('import_empty');
@@ -56,6 +56,11 @@ export function createCsvImportService({adapters, database, limits}) {
     return sheetRows;
   }
 
+  /** Reads the copy that the document picker made, and deletes it. */
+  function readPickedFile(file, task) {
+    return readFile(file, task).finally(() => fileSystem.deletePath(file.path));
+  }
+
   /** Resolves `{rows, errors}` for the sheet rows under the header. */
   async function parseRows(sheetRows, mapping, task = {}) {
     if (mapping.columns.propertyName === undefined) {
@@ -64,6 +69,9 @@ export function createCsvImportService({adapters, database, limits}) {
     const today = toDate(clock.getNow());
     const parseBatch = createRowParser(sheetRows, mapping, today);
     const batches = splitIntoBatches(sheetRows.slice(mapping.headerIndex + 1));
+    if (batches.length === 0) {
+      throw new AppError('import_no_rows');
+    }
     const results = [];
     for (const batch of batches) {
       results.push(parseBatch(batch));
@@ -117,5 +125,5 @@ export function createCsvImportService({adapters, database, limits}) {
     });
   }
 
-  return {readFile, parseRows, previewImport, importRows};
+  return {readFile, readPickedFile, parseRows, previewImport, importRows};
 }
