@@ -33,15 +33,14 @@ export default {
     filter: '種類で絞り込む',
     allTypes: 'すべての種類',
     showAll: 'すべての期限を表示',
-    noMatches: 'この条件に当てはまる期限はありません。',
+    noMatches: '該当する期限はありません。',
     emptyTitle: '期限はありません',
     emptyMessage: '貯水槽、従事者、機械器具、薬品の期限がここに表示されます。',
     openRegisters: '台帳を開く',
   },
   setup: {
     welcome: 'タンカルテへようこそ',
-    introduction:
-      '3つの手順で、最初の清掃報告書を作成できます。圏外でも使えます。',
+    introduction: '3つの手順で、最初の報告書を作れます。\n圏外でも使えます。',
     title: 'はじめの設定',
     progress: '{{doneCount}} / {{stepCount}} 完了',
     done: '完了',
@@ -53,7 +52,7 @@ export default {
     hint: {
       firm: '報告書の発行者になります',
       tank: '顧客・物件とあわせて登録',
-      job: '写真と測定値からPDFを作成',
+      job: '写真と測定値をPDFに',
     },
     existingRecords: 'すでに記録をお持ちの方',
     importCsv: '表計算ソフトから取り込む',
@@ -76,7 +75,7 @@ export default {
     line: '{{date}} {{subject}}',
     moreLines: 'ほか{{remainingCount}}件（期限は{{date}}以降）',
     deniedTitle: '通知がオフになっています',
-    deniedMessage: '通知を許可すると、期限の前にお知らせします。',
+    deniedMessage: '許可すると、期限の前にお知らせします。',
     failedTitle: '通知を予約できませんでした',
   },
 };

@@ -5,7 +5,7 @@ export default {
       display: '表示',
     },
     firmProfile: '自社情報',
-    firmProfileHint: '報告書に載せる社名・住所・社印',
+    firmProfileHint: '報告書の社名・住所・社印',
     restore: 'バックアップから復元',
     restoreHint: 'この端末のデータを置き換えます',
     csvImport: 'CSVの取り込み',
@@ -31,7 +31,7 @@ export default {
   reminderSettings: {
     title: '期限の通知',
     hint: '何日前に知らせるかを設定',
-    introduction: 'その日のお知らせは、9:00に1件の通知にまとめて届きます。',
+    introduction: 'その日のお知らせは、9:00にまとめて届きます。',
     stages: '通知のタイミング',
     off: '通知しない',
     daysBefore: '{{days}}日前',
@@ -52,8 +52,8 @@ export default {
     tagline: '貯水槽清掃の記録と報告書',
     version: 'バージョン {{version}}',
     topic: {
-      device: 'データはこの端末だけに保存',
-      cloud: 'クラウドバックアップは無効',
+      device: 'データは端末内に保存',
+      cloud: 'クラウド保存はオフ',
       disclaimer: '免責事項',
     },
     explanation: {

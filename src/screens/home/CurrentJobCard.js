@@ -37,7 +37,9 @@ export function CurrentJobCard() {
             style={styles.thumbnail}
           />
           <View style={styles.texts}>
-            <AppText variant="label">{job.property.name}</AppText>
+            <AppText variant="label" numberOfLines={2}>
+              {job.property.name}
+            </AppText>
             <AppText variant="secondary">{progress}</AppText>
           </View>
           <Badge tone="accent" label={t('home.resume')} />

@@ -12,6 +12,7 @@ import {
   useListDeadlinesQuery,
 } from '../../store/deadlinesApi';
 import {BackupPrompt} from '../backup/BackupPrompt';
+import {RunningTimers} from '../jobs/RunningTimers';
 import {ReminderNotice} from '../shared/ReminderNotice';
 import {CurrentJobCard} from './CurrentJobCard';
 import {DeadlineList, NO_FILTER} from './DeadlineList';
@@ -67,6 +68,7 @@ export function HomeScreen() {
         onChangeFilter={setFilter}
         header={
           <>
+            <RunningTimers />
             <CurrentJobCard />
           </>
         }
