@@ -1,6 +1,6 @@
 // A crop is `{left, top, right, bottom}`, in fractions of the image as displayed.
 export const FULL_CROP = {left: 0, top: 0, right: 1, bottom: 1};
-export const MIN_CROP_SIZE = 0.25;
+const MIN_CROP_SIZE = 0.25;
 
 function clampNumber(value, min, max) {
   return Math.min(Math.max(value, min), max);

@@ -13,7 +13,7 @@ export default {
     chooseFromLibrary: 'Choose from library',
     library: 'Library',
     defectPhoto: 'Defect photo',
-    viewDefectPhoto: 'View the photo of {{description}}',
+    viewDefectPhoto: 'View the defect photo',
     camera: {
       progress: 'Step {{number}} of {{stepCount}}',
       chooseStep: 'Choose a step',
@@ -26,7 +26,8 @@ export default {
       savingStep: 'Saving {{step}}',
       savedStep: '{{step}} saved',
       lastPhoto: 'View the last photo',
-      overlay: 'Match the before photo',
+      overlay: 'Before photo overlay',
+      overlayHint: 'Match the angle of the before photo',
       deniedTitle: 'The camera is turned off',
       deniedMessage:
         'Allow the camera in your phone’s settings, or use photos from your library.',

@@ -13,7 +13,7 @@ export default {
     chooseFromLibrary: 'ライブラリから選ぶ',
     library: 'ライブラリ',
     defectPhoto: '不良箇所の写真',
-    viewDefectPhoto: '「{{description}}」の写真を表示',
+    viewDefectPhoto: '不良箇所の写真を表示',
     camera: {
       progress: '工程 {{number}} / {{stepCount}}',
       chooseStep: '工程を選ぶ',
@@ -27,6 +27,7 @@ export default {
       savedStep: '{{step}}を保存',
       lastPhoto: '直前の写真を表示',
       overlay: '清掃前の写真を重ねる',
+      overlayHint: '清掃前の写真に構図を合わせてください',
       deniedTitle: 'カメラが許可されていません',
       deniedMessage:
         '端末の設定でカメラを許可するか、ライブラリの写真をお使いください。',

@@ -30,9 +30,7 @@ export function DefectPhotoControl({job, defect}) {
     return (
       <Pressable
         role="button"
-        aria-label={t('photos.viewDefectPhoto', {
-          description: defect.description,
-        })}
+        aria-label={t('photos.viewDefectPhoto')}
         onPress={() => navigation.navigate('DefectPhoto', routeParams)}
         style={({pressed}) => [styles.photo, pressed && styles.pressed]}>
         <Thumbnail filePath={defect.photoPath} style={styles.thumbnail} />

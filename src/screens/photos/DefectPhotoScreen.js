@@ -20,7 +20,7 @@ export function DefectPhotoScreen({navigation, route}) {
             takenAt: defect.photoTakenAt,
           }
         }
-        title={defect?.description}
+        title={defect?.description || t('photos.defectPhoto')}
         primaryAction={
           <Button
             icon={Camera}

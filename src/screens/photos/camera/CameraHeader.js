@@ -66,6 +66,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: TARGET_SIZE,
+    paddingHorizontal: SPACING.xs,
   },
   pressed: {opacity: 0.7},
   titleRow: {

@@ -40,7 +40,7 @@ export function DefectCamera({job, defectId}) {
         <CameraHeader
           camera={camera}
           overline={t('photos.defectPhoto')}
-          title={defect?.description}
+          title={defect?.description || t('jobs.defects.noDescription')}
         />
       }
       isPicking={isPicking}

@@ -49,19 +49,15 @@ export function GuidedCamera({job}) {
     }
   }
 
-  const advanceButton = nextStep ? (
+  const isDone = !nextStep && !guide.isStepMissing;
+  const advanceLabel = t(
+    guide.isStepMissing ? 'photos.camera.skip' : 'photos.camera.next',
+  );
+  const advanceButton = (
     <ToolButton
-      icon={SkipForward}
-      label={t(
-        guide.isStepMissing ? 'photos.camera.skip' : 'photos.camera.next',
-      )}
-      onPress={() => selectStep(nextStep)}
-    />
-  ) : (
-    <ToolButton
-      icon={Check}
-      label={t('photos.camera.finish')}
-      onPress={openWorkspace}
+      icon={isDone ? Check : SkipForward}
+      label={isDone ? t('photos.camera.finish') : advanceLabel}
+      onPress={nextStep ? () => selectStep(nextStep) : openWorkspace}
     />
   );
 

@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.md,
     paddingRight: SPACING.xs,
     borderRadius: RADII.sheet,
-    backgroundColor: PHOTO_COLORS.label,
+    backgroundColor: PALETTES.dark.surface,
   },
   message: {
     flex: 1,

@@ -1,21 +1,10 @@
-import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {toTimestamp} from '../../../domain/dates';
-import {useAdapters} from '../../../hooks/AppContext';
+import {useNow} from '../../../hooks/useNow';
 import {useText} from '../../../languages/useText';
 import {RADII, SPACING} from '../../../theme/metrics';
 import {PHOTO_COLORS} from '../../../theme/palettes';
-
-function useNow() {
-  const {clock} = useAdapters();
-  const [now, setNow] = useState(clock.getNow);
-  useEffect(() => {
-    const timer = setInterval(() => setNow(clock.getNow()), 1000);
-    return () => clearInterval(timer);
-  }, [clock]);
-  return now;
-}
 
 /** The tank and the time that the next photo is filed under. */
 export function SiteLabel({job}) {

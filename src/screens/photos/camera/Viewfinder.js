@@ -2,12 +2,14 @@ import Images from 'lucide-react-native/icons/images';
 import Layers from 'lucide-react-native/icons/layers';
 import {useState} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
+import {Badge} from '../../../components/Badge';
 import {useAdapters} from '../../../hooks/AppContext';
 import {usePhotoUri} from '../../../hooks/usePhotoUri';
 import {useText} from '../../../languages/useText';
 import {SPACING} from '../../../theme/metrics';
-import {RoundButton} from '../RoundButton';
+import {RunningTimerChip} from '../../jobs/RunningTimers';
 import {FailedShotsNotice} from '../FailedShotsNotice';
+import {RoundButton} from '../RoundButton';
 import {SiteLabel} from './SiteLabel';
 
 /** The live picture. `overlayPhoto` can be laid over it, and `children` sit at its top. */
@@ -23,12 +25,13 @@ export function Viewfinder({
   const {CameraView} = useAdapters().components;
   const [isOverlayOn, setIsOverlayOn] = useState(true);
   const overlayUri = usePhotoUri(overlayPhoto?.filePath);
+  const hasOverlay = Boolean(overlayUri) && isOverlayOn;
   return (
     <View style={styles.viewfinder}>
       {camera.status !== 'requesting' && (
         <CameraView {...camera.viewProps} style={styles.layer} />
       )}
-      {overlayUri && isOverlayOn && (
+      {hasOverlay && (
         <View style={[styles.layer, styles.overlay]}>
           <Image
             accessible
@@ -46,7 +49,17 @@ export function Viewfinder({
       {camera.isCapturing && (
         <View style={[styles.layer, styles.captureFrame]} />
       )}
-      <View style={styles.top}>{children}</View>
+      <View style={styles.top}>
+        {children}
+        <RunningTimerChip jobId={job.id} />
+        {hasOverlay && (
+          <Badge
+            tone="warning"
+            icon={Layers}
+            label={t('photos.camera.overlayHint')}
+          />
+        )}
+      </View>
       <FailedShotsNotice job={job} style={styles.notice} />
       <View style={styles.bottom}>
         <SiteLabel job={job} />

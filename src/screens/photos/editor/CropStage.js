@@ -1,9 +1,13 @@
 import {useState} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
 import {moveCrop} from '../../../domain/crop';
+import {SPACING} from '../../../theme/metrics';
 import {PALETTES, PHOTO_COLORS} from '../../../theme/palettes';
 import {CORNER_EDGES, CropHandle, HANDLE_SIZE} from './CropHandle';
 import {useDrag} from './useDrag';
+
+// Keeps the handles clear of the screen's edges, where a swipe goes back on Android.
+const STAGE_MARGIN = HANDLE_SIZE + 2 * SPACING.sm;
 
 /** Returns `size` after a turn by `rotation` degrees. */
 function rotateSize({width, height}, rotation) {
@@ -15,8 +19,8 @@ function rotateSize({width, height}, rotation) {
 /** Scales `size` to fill `stageSize`, leaving room for the handles. */
 function fitSize({width, height}, stageSize) {
   const scale = Math.min(
-    (stageSize.width - HANDLE_SIZE) / width,
-    (stageSize.height - HANDLE_SIZE) / height,
+    (stageSize.width - STAGE_MARGIN) / width,
+    (stageSize.height - STAGE_MARGIN) / height,
   );
   return {width: width * scale, height: height * scale};
 }
