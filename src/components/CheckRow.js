@@ -7,20 +7,28 @@ import {ListRow} from './ListRow';
 /** A checkbox whose whole row is the target. */
 export function CheckRow({isChecked, onChange, ...rowProps}) {
   const colors = useColors();
-  // Checkbox draws a white tick, which is too faint on the dark theme's accent.
+  const color = isChecked ? colors.accent : colors.border;
+  // Checkbox has no prop for its tick or fill colour, so a themed face covers them.
   const box = (
     <View aria-hidden style={styles.box}>
       <Checkbox
         value={isChecked}
-        color={isChecked ? colors.accent : colors.border}
+        color={color}
         focusable={false}
         style={styles.checkbox}
       />
-      {isChecked && (
-        <View style={[styles.tick, {backgroundColor: colors.accent}]}>
+      <View
+        style={[
+          styles.face,
+          {
+            borderColor: color,
+            backgroundColor: isChecked ? color : colors.surface,
+          },
+        ]}>
+        {isChecked && (
           <Check size={18} strokeWidth={3} color={colors.onAccent} />
-        </View>
-      )}
+        )}
+      </View>
     </View>
   );
   return (
@@ -36,9 +44,10 @@ export function CheckRow({isChecked, onChange, ...rowProps}) {
 }
 
 const styles = StyleSheet.create({
-  box: {pointerEvents: 'none'},
+  box: {pointerEvents: 'none', overflow: 'hidden', borderRadius: 7},
   checkbox: {width: 28, height: 28, borderRadius: 7},
-  tick: {
+  face: {
+    borderWidth: 2,
     position: 'absolute',
     inset: 0,
     alignItems: 'center',

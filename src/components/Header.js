@@ -22,7 +22,7 @@ export function Header({title, subtitle, children}) {
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="secondary" numberOfLines={1}>
+          <AppText variant="secondary" numberOfLines={2}>
             {subtitle}
           </AppText>
         ) : null}

@@ -152,7 +152,7 @@ export const scenes = [
   createScene('safety-history', 'safety', {
     prepareData: prepareProblems,
     performAction: ({page}) =>
-      page.getByText('17.4%', {exact: true}).scrollIntoViewIfNeeded(),
+      page.getByText('17.4%', {exact: true}).last().scrollIntoViewIfNeeded(),
   }),
   createScene('chemicals-blank', 'chemicals', {
     status: 'draft',

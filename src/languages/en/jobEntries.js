@@ -92,7 +92,7 @@ export default {
       reuse: 'Use this reading',
     },
     inspection: {
-      notesPlaceholder: 'Type, or tap each point that you found in order',
+      notesPlaceholder: 'Type, or tap a point below to note “no faults”',
       pointInOrder: '{{point}}: no faults',
     },
     inspectionPoint: {

@@ -18,8 +18,7 @@ export default {
       title: 'New job',
       tank: 'Tank',
       otherTanks: 'Also in this visit',
-      otherTanksHint:
-        'Each tank gets its own job. One report can cover them all.',
+      otherTanksHint: 'One job for each tank, one report for all.',
       hasOpenJob: '{{tank}} already has an open job, dated {{date}}.',
       openJob: 'Open that job',
       crew: 'Crew',

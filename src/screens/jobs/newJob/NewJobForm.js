@@ -14,6 +14,7 @@ import {useCreateJobsMutation} from '../../../store/jobsApi';
 import {DateField} from '../../shared/DateField';
 import {FormField} from '../../shared/FormField';
 import {RecordField} from '../../shared/RecordPicker';
+import {DisinfectantField} from './DisinfectantField';
 import {TanksField} from './TanksField';
 
 export function NewJobForm({header, tankId, proposal}) {
@@ -101,10 +102,7 @@ export function NewJobForm({header, tankId, proposal}) {
             key={stage}
             control={control}
             name={`chemicalIds.${stage}`}
-            component={RecordField}
-            type="chemical"
-            where={{kind: 'disinfectant'}}
-            isOptional
+            component={DisinfectantField}
             label={t(`terms.stage.${stage}`)}
           />
         ))}

@@ -10,6 +10,7 @@ import {
 } from '../../../domain/waterReadings';
 import {useText} from '../../../languages/useText';
 import {SPACING} from '../../../theme/metrics';
+import {useIsNarrow} from '../workspace/useIsNarrow';
 import {
   POINT_ICONS,
   describeChlorine,
@@ -21,6 +22,7 @@ import {
 export function PointSummary({reading, onPress}) {
   const text = useText();
   const {t, joinDetails, joinList} = text;
+  const isNarrow = useIsNarrow();
   const badge = getVerdictBadge(reading, text);
   const abnormalLabels = listAbnormalFields(reading).map(field =>
     t(`terms.waterField.${field}`),
@@ -35,14 +37,14 @@ export function PointSummary({reading, onPress}) {
   return (
     <RowGroup>
       <ListRow
-        icon={POINT_ICONS[reading.point]}
+        icon={isNarrow ? undefined : POINT_ICONS[reading.point]}
         tone={isAbnormal ? 'danger' : badge.tone}
         title={t(`terms.point.${reading.point}`)}
         subtitle={
           summary ||
           (onPress && !reading.isNotApplicable && t('jobs.water.tapToRecord'))
         }
-        badge={{...badge, icon: undefined}}
+        badge={{tone: badge.tone, label: badge.label}}
         onPress={onPress}
       />
       {(hasFacts || hasNote) && (

@@ -1,4 +1,5 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
+import {View} from 'react-native';
 import {RowGroup} from '../../../components/Card';
 import {CheckRow} from '../../../components/CheckRow';
 import {WATER_POINTS} from '../../../domain/enums';
@@ -9,6 +10,9 @@ import {useListVisitReadingsQuery} from '../../../store/jobsApi';
 import {SegmentBody} from '../workspace/SegmentBody';
 import {PointEditor} from './PointEditor';
 import {PointSummary} from './PointSummary';
+
+// Keeps the verdict of the previous point in view above the open one.
+const SCROLL_MARGIN = 96;
 
 export function WaterSegment({job, findings, isReadOnly, initialOwner}) {
   const {t} = useText();
@@ -29,21 +33,35 @@ export function WaterSegment({job, findings, isReadOnly, initialOwner}) {
       ].find(owner => WATER_POINTS.includes(owner)) ?? findNextPoint(readings),
   );
 
+  const scrollRef = useRef(null);
+  const scrolledPointRef = useRef(null);
+
+  function scrollToOpenPoint({nativeEvent: {layout}}) {
+    if (scrolledPointRef.current !== openPoint) {
+      scrolledPointRef.current = openPoint;
+      scrollRef.current?.scrollTo({
+        y: Math.max(layout.y - SCROLL_MARGIN, 0),
+        animated: false,
+      });
+    }
+  }
+
   return (
-    <SegmentBody>
+    <SegmentBody ref={scrollRef}>
       {readings.map(reading =>
         reading.point === openPoint && !isReadOnly ? (
-          <PointEditor
-            key={reading.point}
-            job={job}
-            reading={reading}
-            visitReadings={visitReadings.filter(
-              ({point}) => point === reading.point,
-            )}
-            onFinish={() =>
-              setOpenPoint(findNextPoint(readings, reading.point))
-            }
-          />
+          <View key={reading.point} onLayout={scrollToOpenPoint}>
+            <PointEditor
+              job={job}
+              reading={reading}
+              visitReadings={visitReadings.filter(
+                ({point}) => point === reading.point,
+              )}
+              onFinish={() =>
+                setOpenPoint(findNextPoint(readings, reading.point))
+              }
+            />
+          </View>
         ) : (
           <PointSummary
             key={reading.point}

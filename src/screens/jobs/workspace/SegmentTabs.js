@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import {Pressable, View, useWindowDimensions} from 'react-native';
+import {Pressable, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {useText} from '../../../languages/useText';
 import {
@@ -10,8 +10,7 @@ import {
 } from '../../../theme/metrics';
 import {createStylesHook, useColors} from '../../../theme/ThemeContext';
 import {SEGMENTS, SEGMENT_ICONS} from './segments';
-
-const NARROW_WIDTH = 360;
+import {useIsNarrow} from './useIsNarrow';
 
 /** Returns `{status, count}` for the tab's mark, or null while the segment is simply unfinished. */
 function getMark(segment, findings) {
@@ -57,7 +56,7 @@ function SegmentTab({segment, mark, isSelected, onPress}) {
   const {t} = useText();
   const styles = useStyles();
   const colors = useColors();
-  const {width} = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const Icon = SEGMENT_ICONS[segment];
   const color = isSelected ? 'accent' : 'textMuted';
   const label = t(`jobs.segment.${segment}`);
@@ -84,7 +83,7 @@ function SegmentTab({segment, mark, isSelected, onPress}) {
         color={color}
         numberOfLines={1}
         maxFontSizeMultiplier={1}
-        style={width < NARROW_WIDTH && styles.narrowLabel}>
+        style={isNarrow && styles.narrowLabel}>
         {label}
       </AppText>
     </Pressable>

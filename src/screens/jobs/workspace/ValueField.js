@@ -13,6 +13,8 @@ import {useValidatedText} from './useValidatedText';
 
 // Six 48 pt buttons fit in a card from this window width.
 const SIX_COLUMN_WIDTH = 390;
+// A longer typed value takes a row of its own, because it is never shortened.
+const MAX_BUTTON_LENGTH = 4;
 
 /**
  * A number with a button for each of `presets` and one for the keypad. A second
@@ -35,7 +37,8 @@ export function ValueField({
   const {t} = useText();
   const {width} = useWindowDimensions();
   const [isTyping, setIsTyping] = useState(false);
-  const focusedRef = useRef(null);
+  // Holds `{value}` as it was when the typing began.
+  const typingStartRef = useRef(null);
   const input = useValidatedText({
     schema,
     value,
@@ -45,6 +48,7 @@ export function ValueField({
     onInvalidText: keepInvalidText,
   });
   const isCustom = value !== null && !presets.includes(value);
+  const isLongValue = formatDecimal(value).length > MAX_BUTTON_LENGTH;
   const isInputShown = isTyping || invalidText !== undefined;
   const buttonStyle =
     presets.length > 4 && width < SIX_COLUMN_WIDTH
@@ -53,8 +57,8 @@ export function ValueField({
 
   // The "1" saved on the way to an invalid "15" was never a reading.
   function keepInvalidText(text) {
-    if (focusedRef.current && focusedRef.current.value !== value) {
-      onChange(focusedRef.current.value, {isTyped: true});
+    if (typingStartRef.current && typingStartRef.current.value !== value) {
+      onChange(typingStartRef.current.value, {isTyped: true});
     }
     onInvalidText(text);
   }
@@ -62,6 +66,7 @@ export function ValueField({
   function selectPreset(preset) {
     const isSecondTap = preset === value && invalidText === undefined;
     input.resetText('');
+    typingStartRef.current = null;
     setIsTyping(false);
     onChange(isSecondTap ? null : preset, {isTyped: false});
   }
@@ -74,13 +79,18 @@ export function ValueField({
   }
 
   function startTyping() {
-    focusedRef.current = {value};
+    typingStartRef.current ??= {value};
     setIsTyping(true);
+  }
+
+  function changeText(text) {
+    startTyping();
+    input.changeText(text);
   }
 
   function finishTyping() {
     input.flushText();
-    focusedRef.current = null;
+    typingStartRef.current = null;
     setIsTyping(false);
   }
 
@@ -111,7 +121,7 @@ export function ValueField({
           aria-valuetext={isCustom ? formatDecimal(value) : undefined}
           isSelected={isCustom}
           onPress={openKeypad}
-          style={[buttonStyle, isCustom && styles.customButton]}
+          style={[buttonStyle, isLongValue && styles.longButton]}
         />
       </View>
       {isInputShown && (
@@ -135,7 +145,7 @@ export function ValueField({
               />
             </>
           }
-          onChangeText={input.changeText}
+          onChangeText={changeText}
           onFocus={startTyping}
           onBlur={finishTyping}
         />
@@ -157,5 +167,5 @@ const styles = StyleSheet.create({
   button: {flexGrow: 1, flexBasis: 0},
   wrappedButton: {flexGrow: 1, flexBasis: '30%'},
   record: {marginRight: -SPACING.md},
-  customButton: {paddingHorizontal: 0},
+  longButton: {flexBasis: '100%'},
 });

@@ -19,7 +19,6 @@ function StatusBadge({job: {status, revision}}) {
     <Badge
       label={t(`terms.jobStatus.${status}`)}
       tone={status === 'draft' ? 'neutral' : 'accent'}
-      icon={isCompleted ? Check : undefined}
       style={styles.badge}
     />
   );
