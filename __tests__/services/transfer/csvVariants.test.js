@@ -26,6 +26,7 @@ const VARIANTS = {
     `Tanks, by client, 2026\n${rewriteCells(text, rows => rows, {delimiter: ';'})}`,
   'title rows': text => `貯水槽台帳,,,\n作成日,2026/12/1,,\n\n${text}`,
   'empty rows': text => text.replaceAll('\n', '\n,,,\n\n'),
+  'empty rows at the end': text => text + ',,,,,,,,,\r\n'.repeat(1000),
   'reversed columns': text =>
     rewriteCells(text, rows => rows.map(cells => cells.reverse())),
   'full-width spaces around cells': text =>

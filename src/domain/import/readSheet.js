@@ -8,8 +8,19 @@ export const MAX_FILE_MEGABYTES = 10;
 export const MAX_ROW_COUNT = 20000;
 
 const DELIMITERS = [',', '\t', ';'];
+const EMPTY_ROW_CHARACTERS = new Set([...DELIMITERS, '\r', '\n']);
 
 const cleanCell = text => unescapeFormula(text.trim());
+
+/** Excel writes a million empty rows for a sheet whose whole columns are formatted. */
+function removeTrailingEmptyRows(text) {
+  let index = text.length - 1;
+  while (index >= 0 && EMPTY_ROW_CHARACTERS.has(text[index])) {
+    index -= 1;
+  }
+  const endIndex = text.indexOf('\n', index);
+  return endIndex === -1 ? text : text.slice(0, endIndex + 1);
+}
 
 /** Returns up to `maxRowCount` non-empty rows, numbered as a spreadsheet shows them. */
 function splitRows(text, delimiter, maxRowCount) {
@@ -51,11 +62,12 @@ function findDelimiter(text) {
 
 /** Returns the non-empty rows of a CSV file as `[{rowNumber, cells}]`, or throws an `AppError`. */
 export function readSheet(bytes) {
-  const text = Encoding.convert(bytes, {
+  const decodedText = Encoding.convert(bytes, {
     to: 'UNICODE',
     from: 'AUTO',
     type: 'string',
-  }).replace(/\r\n?/g, '\n');
+  });
+  const text = removeTrailingEmptyRows(decodedText).replace(/\r\n?/g, '\n');
   if (text.includes('\0')) {
     throw new AppError('import_not_csv');
   }
