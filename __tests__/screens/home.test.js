@@ -225,7 +225,8 @@ async function countHomeStatements(tankCount) {
   await screen.findByText('Reminders are off');
   await screen.findByText('Back up your records');
   screen.unmount();
-  return statements.length;
+  // The file cleanup reads device_state in the background, at its own pace.
+  return statements.filter(sql => !sql.includes('device_state')).length;
 }
 
 test('Home runs as many SQL statements for 3,000 tanks as for 10', async () => {

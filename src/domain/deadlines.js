@@ -18,7 +18,7 @@ const RECORD_TYPES = {
 };
 
 export const DEADLINE_TYPES = Object.keys(RECORD_TYPES);
-export const URGENCIES = ['overdue', 'soon', 'later', 'unset'];
+const URGENCIES = ['overdue', 'soon', 'later', 'unset'];
 
 function createDeadline(deadlineType, recordId, dueOn, details) {
   return {
