@@ -8,11 +8,11 @@ export const DATABASE_NAME = 'records.db';
 export const FORMAT = {format: 'tankarte-backup', formatVersion: 1};
 
 export const COUNT_NAMES = [
+  'jobs',
+  'photos',
   'clients',
   'properties',
   'tanks',
-  'jobs',
-  'photos',
   'workers',
   'equipment',
   'chemicals',

@@ -79,7 +79,7 @@ export default {
       'Bring back every record and photo, on this phone or a new one.',
     steps: {
       choose: 'Choose the backup file',
-      chooseDetail: 'A ZIP named Tankarte-backup-…',
+      chooseDetail: 'The ZIP that Tankarte created',
       compare: 'Compare it with this phone',
       compareDetail: 'Nothing changes until you confirm',
       replace: 'Replace all data',

@@ -74,7 +74,7 @@ export default {
     introMessage: '記録と写真をすべて戻します。機種変更にも使えます。',
     steps: {
       choose: 'バックアップファイルを選ぶ',
-      chooseDetail: '「Tankarte-backup-…」というZIP',
+      chooseDetail: 'タンカルテで作成したZIPファイル',
       compare: 'この端末の内容と比べる',
       compareDetail: '確定するまで何も変更されません',
       replace: 'すべてのデータを置き換える',

@@ -68,14 +68,14 @@ export function BackupResult({backup, delivery}) {
       )}
       <PhotoProblems manifest={manifest} />
       <ArchiveCard
-        title={file.fileName}
-        subtitle={joinDetails(
-          formatByteCount(byteSize),
+        title={joinDetails(
           t('backup.jobCount', {count: manifest.counts.jobs}),
           t('common.photoCount', {
             count: manifest.counts.photos - manifest.missingPhotos.length,
           }),
+          formatByteCount(byteSize),
         )}
+        subtitle={file.fileName}
       />
       {affectedJobs.length > 0 && <AffectedJobs jobs={affectedJobs} />}
     </>
@@ -92,7 +92,7 @@ export function SetAsideResult({archive: {file, byteSize}}) {
         title={t('backup.setAsideReady')}
         message={t('backup.setAsideReadyMessage')}
       />
-      <ArchiveCard title={file.fileName} subtitle={formatByteCount(byteSize)} />
+      <ArchiveCard title={formatByteCount(byteSize)} subtitle={file.fileName} />
     </>
   );
 }

@@ -22,7 +22,7 @@ const createBackup = (services, task) => services.backup.createBackup(task);
 const exportSetAsideFiles = (services, task) =>
   services.recovery.exportSetAsideFiles(task);
 
-export function BackupScreen() {
+export function BackupScreen({navigation}) {
   const {t} = useText();
   const formatFailure = useFailureText();
   const overviewQuery = useGetBackupOverviewQuery();
@@ -52,11 +52,20 @@ export function BackupScreen() {
     }
     if (result) {
       return (
-        <FileActions
-          file={result.file}
-          primaryAction="save"
-          onDelivered={backup ? completeBackup : undefined}
-        />
+        <>
+          <FileActions
+            file={result.file}
+            primaryAction="save"
+            onDelivered={backup ? completeBackup : undefined}
+          />
+          {delivery && (
+            <Button
+              variant="text"
+              label={t('common.close')}
+              onPress={navigation.goBack}
+            />
+          )}
+        </>
       );
     }
     return (

@@ -37,6 +37,7 @@ export function useRestore() {
       restore.restoreBackup(candidate, options),
     );
     if (status === 'done') {
+      // Reminders and timer notifications follow their refetched queries.
       dispatch(api.util.invalidateTags(ALL_TAGS));
       // Any other screen may show a record that no longer exists.
       navigation.reset({

@@ -20,7 +20,6 @@ const PHASE_RANGES = {
   photos: [0.6, 0.95],
   replacing: [0.95, 1],
 };
-const TIMER_ID_PREFIX = 'timer-';
 
 /** The files that the archive must hold: the snapshot's photos, as the manifest amends them. */
 function listExpectedPhotos(photos, {missingPhotos, damagedPhotos}) {
@@ -35,7 +34,7 @@ function listExpectedPhotos(photos, {missingPhotos, damagedPhotos}) {
 export function createRestoreService(context) {
   const {adapters, database, paths, fileLock, archiveQueue, photoStore} =
     context;
-  const {clock, fileSystem, notifications} = adapters;
+  const {clock, fileSystem} = adapters;
 
   async function extractArchive(
     {archivePath, fileName},
@@ -97,13 +96,6 @@ export function createRestoreService(context) {
     await switchGeneration(snapshotPath, generation, manifest);
   }
 
-  async function cancelTimerNotifications() {
-    const pending = await notifications.listNotifications();
-    await notifications.cancelNotifications(
-      pending.map(({id}) => id).filter(id => id.startsWith(TIMER_ID_PREFIX)),
-    );
-  }
-
   async function restoreBackup(candidate, {signal, onProgress} = {}) {
     const reportProgress = createProgressReporter(PHASE_RANGES, onProgress);
     const generation = createUuid();
@@ -121,7 +113,6 @@ export function createRestoreService(context) {
     }
     // The data is replaced, so a failure here is not a failure of the restore.
     await Promise.allSettled([
-      cancelTimerNotifications(),
       fileSystem.deletePath(paths.resizedPhotosDirectory),
       fileSystem.deletePath(candidate.directory),
     ]);
