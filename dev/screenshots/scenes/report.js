@@ -2,12 +2,16 @@ import fs from 'node:fs';
 import {toDate} from '../../../src/domain/dates';
 import {recordSampleJob} from '../../sample/recordSampleJob';
 
+const PRINT_TIMEOUT_MS = 90000;
+
 function pressButton({page, t}, key) {
   return page.getByRole('button', {name: t(key), exact: true}).click();
 }
 
 const waitForShare = ({page, t}) =>
-  page.getByRole('button', {name: t('common.share'), exact: true}).waitFor();
+  page
+    .getByRole('button', {name: t('common.share'), exact: true})
+    .waitFor({timeout: PRINT_TIMEOUT_MS});
 
 async function openCompletedJob({page, t}) {
   await page.getByRole('tab', {name: t('tabs.Jobs')}).click();
@@ -44,6 +48,7 @@ async function openPeriodExport({page, t}) {
 
 /** Completes two more tanks beside the sample's open job of today. */
 async function recordVisit({services, adapters}) {
+  services.limits.setEntitlement({isPro: true});
   const [{id, propertyId}] = await services.jobs.listJobs({isOpen: true});
   const {supervisor, chemicalUses} = await services.jobs.getJob(id);
   for (const kind of ['receiving', 'elevated']) {

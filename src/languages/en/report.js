@@ -37,8 +37,8 @@ export default {
       preset: {
         this_year: 'This year',
         last_year: 'Last year',
-        fiscal_year: 'This fiscal year',
-        five_years: 'Last 5 years',
+        fiscal_year: 'Fiscal year',
+        five_years: '5 years',
       },
       fromDate: 'From',
       toDate: 'To',
@@ -49,6 +49,7 @@ export default {
       matchCount_one: '{{count}} matching job',
       matchCount_other: '{{count}} matching jobs',
       noMatchHint: 'Widen the dates, or choose another client or property.',
+      contents: 'In the ZIP',
       ledger: 'Job ledger (CSV)',
       reports: 'Reports (PDF)',
       rowCount_one: '{{count}} row',
@@ -64,6 +65,8 @@ export default {
       ready: 'The ZIP is ready',
       failed: 'The ZIP could not be created',
     },
+    storageFull:
+      'Storage full. Your records are still saved. Free some space on the phone and try again.',
     fileName: {
       job: 'Report',
       visit: 'Visit report',

@@ -44,6 +44,7 @@ export default {
       allProperties: 'すべての物件',
       matchCount: '該当する作業 {{count}}件',
       noMatchHint: '期間を広げるか、別の顧客・物件を選んでください。',
+      contents: 'ZIPの内容',
       ledger: '作業台帳（CSV）',
       reports: '報告書（PDF）',
       rowCount: '{{count}}行',
@@ -55,6 +56,8 @@ export default {
       ready: 'ZIPを作成しました',
       failed: 'ZIPを作成できませんでした',
     },
+    storageFull:
+      '空き容量が不足しています。記録は保存されています。端末の空き容量を増やして、もう一度お試しください。',
     fileName: {
       job: '清掃報告書',
       visit: '清掃報告書（総括）',

@@ -22,9 +22,7 @@ export function PeriodContents({jobCount, completedCount}) {
   }
   return (
     <>
-      <SectionTitle>
-        {t('report.period.matchCount', {count: jobCount})}
-      </SectionTitle>
+      <SectionTitle>{t('report.period.contents')}</SectionTitle>
       <RowGroup>
         <ListRow
           icon={FileSpreadsheet}

@@ -1,14 +1,21 @@
 import FileArchive from 'lucide-react-native/icons/file-archive';
+import {StyleSheet} from 'react-native';
+import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Notice} from '../../components/Notice';
 import {TaskProgress} from '../../components/TaskProgress';
 import {useText} from '../../languages/useText';
 import {FileActions} from '../shared/FileActions';
+import {formatReportError} from './formatReportError';
 import {MissingImagesNotice} from './MissingImagesNotice';
 
-/** The next action for the state of `task`, which comes from `useTask`. */
-export function PeriodExportFooter({task, isDisabled, onExport}) {
-  const {t, formatByteCount, formatError, joinDetails} = useText();
+/**
+ * The next action for the state of `task`, which comes from `useTask`.
+ * `jobCount` is undefined while it loads, and for an invalid filter.
+ */
+export function PeriodExportFooter({task, jobCount, onExport}) {
+  const text = useText();
+  const {t, formatByteCount, joinDetails} = text;
   const {status, progress, result, error, cancelTask} = task;
 
   if (status === 'running') {
@@ -43,15 +50,22 @@ export function PeriodExportFooter({task, isDisabled, onExport}) {
         <Notice
           tone="danger"
           title={t('report.period.failed')}
-          message={formatError(error)}
+          message={formatReportError(error, text)}
         />
       )}
+      <AppText variant="smallLabel" aria-live="polite" style={styles.count}>
+        {jobCount === undefined
+          ? ''
+          : t('report.period.matchCount', {count: jobCount})}
+      </AppText>
       <Button
         icon={FileArchive}
         label={error ? t('common.retry') : t('report.period.export')}
-        isDisabled={isDisabled}
+        isDisabled={!jobCount}
         onPress={onExport}
       />
     </>
   );
 }
+
+const styles = StyleSheet.create({count: {minHeight: 20, textAlign: 'center'}});

@@ -45,7 +45,7 @@ export function PeriodExportScreen() {
       footer={
         <PeriodExportFooter
           task={task}
-          isDisabled={Boolean(issue) || !countQuery.currentData?.jobCount}
+          jobCount={issue ? undefined : countQuery.currentData?.jobCount}
           onExport={exportPeriod}
         />
       }>

@@ -8,10 +8,12 @@ import {ScrollBody} from '../../components/Screen';
 import {TaskProgress} from '../../components/TaskProgress';
 import {useAdapters} from '../../hooks/AppContext';
 import {useText} from '../../languages/useText';
+import {formatReportError} from './formatReportError';
 
 /** The pages of `report` (from `useReport`), or why they are not there yet. */
 export function ReportBody({report}) {
-  const {t, formatError} = useText();
+  const text = useText();
+  const {t} = text;
   const {HtmlView} = useAdapters().components;
 
   switch (report.status) {
@@ -30,7 +32,7 @@ export function ReportBody({report}) {
             icon={TriangleAlert}
             tone="danger"
             title={t('report.preview.failed')}
-            message={formatError(report.error)}>
+            message={formatReportError(report.error, text)}>
             <Button label={t('common.retry')} onPress={report.generate} />
           </EmptyState>
         </ScrollBody>
