@@ -7,7 +7,7 @@ import {
   updateRows,
 } from './rows';
 
-export const RECORD_TABLES = {
+const RECORD_TABLES = {
   client: 'clients',
   property: 'properties',
   tank: 'tanks',

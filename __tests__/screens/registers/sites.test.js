@@ -144,6 +144,15 @@ test('a tank shows its due date, last defects and job history', async () => {
   expect(screen.getByText('1 photo · 1 defect')).toBeVisible();
 });
 
+test('a tank’s docked action opens a new job for it', async () => {
+  await renderApp({seed: createSite});
+  await openRegisterPath(...TANK_PATH);
+
+  await pressControl('New job for this tank');
+
+  expect(await screen.findByRole('heading', {name: 'New job'})).toBeVisible();
+});
+
 test('a tank opened from Home leads up to its property', async () => {
   await renderApp({seed: seedCompletedJob});
   await pressControl(/^Aoba Heights, Receiving tank/);
@@ -186,9 +195,10 @@ test('a property moves to another client', async () => {
   await pressControl('Client, Aoba Management');
   await pressControl('Hikari Management', 'radio');
   await pressControl('Save');
-  await findRow('Add tank');
 
-  expect(await screen.findByText('Hikari Management')).toBeVisible();
+  expect(
+    await findRow('Hikari Management, Client and its properties'),
+  ).toBeVisible();
 });
 
 describe('archiving', () => {
