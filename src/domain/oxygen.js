@@ -12,3 +12,11 @@ export function hasUnresolvedLowOxygen(oxygenReadings) {
   const latestReading = oxygenReadings.at(-1);
   return latestReading !== undefined && isLowOxygen(latestReading.oxygenPct);
 }
+
+/**
+ * True while `text` may be the start of a meter's one-decimal value. A low
+ * reading is permanent, so the "2" of "20.7" must not be recorded on a pause.
+ */
+export function isUnfinishedOxygenText(text) {
+  return /^\d{0,2}[.,。]?$/.test(text.normalize('NFKC').trim());
+}

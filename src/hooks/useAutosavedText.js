@@ -6,13 +6,14 @@ const SAVE_DELAY_MS = 400;
 
 /**
  * Holds what is being typed, and calls `onSave(text)` after a pause, on
- * `flushText`, on navigation, on unmount and on backgrounding. With
- * `savesOnPause` false, a pause saves nothing.
+ * `flushText`, on navigation, on unmount and on backgrounding. A pause does
+ * not save text for which `isUnfinished(text)` is true.
  */
-export function useAutosavedText({initialText, onSave, savesOnPause = true}) {
+export function useAutosavedText({initialText, onSave, isUnfinished}) {
   const [text, setText] = useState(initialText);
   const pendingTextRef = useRef(null);
   const isFocused = useIsFocused();
+  const savesOnPause = !isUnfinished?.(text);
 
   function flushText() {
     const pendingText = pendingTextRef.current;

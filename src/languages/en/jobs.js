@@ -11,6 +11,7 @@ export default {
       emptyTitle: 'No jobs yet',
       emptyMessage:
         'Record a cleaning step by step, and hand over the report before you leave the site.',
+      emptyAction: 'Start the first job',
       noMatches: 'No job matches this search and status.',
       showAll: 'Show all jobs',
     },

@@ -11,6 +11,7 @@ export default {
       emptyTitle: '作業はまだありません',
       emptyMessage:
         '清掃を工程に沿って記録すると、その場で報告書をお渡しできます。',
+      emptyAction: '最初の作業を始める',
       noMatches: '条件に一致する作業はありません。',
       showAll: 'すべての作業を表示',
     },

@@ -23,10 +23,9 @@ import {useColors} from '../../theme/ThemeContext';
 import {JobRow} from '../shared/JobRow';
 
 const NO_FILTER = {status: null, query: ''};
-const renderJobRow = job => <JobRow job={job} />;
 
 function JobList({pagesQuery, empty}) {
-  const {t, formatDate} = useText();
+  const {t, formatDate, formatTank, joinDetails} = useText();
   const colors = useColors();
   const {data, hasNextPage, isError, isFetching, fetchNextPage} = pagesQuery;
   const sections = useMemo(
@@ -38,6 +37,16 @@ function JobList({pagesQuery, empty}) {
         items,
       })),
     [data, formatDate],
+  );
+  // The section's title gives the year.
+  const renderJobRow = job => (
+    <JobRow
+      job={job}
+      subtitle={joinDetails(
+        formatTank({kind: job.tankKind, name: job.tankName}),
+        formatDate(job.workDate, 'short'),
+      )}
+    />
   );
   const nextPageState = isError ? (
     <Button
@@ -98,22 +107,18 @@ export function JobsScreen() {
 
   const header = (
     <TabHeader title={t('tabs.Jobs')}>
-      {!hasNoJobs && (
-        <>
-          <IconButton
-            icon={FileStack}
-            label={t('jobs.list.periodExport')}
-            onPress={() => navigation.navigate('PeriodExport')}
-          />
-          <Button
-            variant="secondary"
-            icon={Plus}
-            label={t('jobs.newJob.title')}
-            onPress={openNewJob}
-            style={styles.newJob}
-          />
-        </>
-      )}
+      <IconButton
+        icon={FileStack}
+        label={t('jobs.list.periodExport')}
+        onPress={() => navigation.navigate('PeriodExport')}
+      />
+      <Button
+        variant="secondary"
+        icon={Plus}
+        label={t('jobs.newJob.title')}
+        onPress={openNewJob}
+        style={styles.newJob}
+      />
     </TabHeader>
   );
   const empty = hasNoJobs ? (
@@ -121,7 +126,7 @@ export function JobsScreen() {
       icon={ClipboardList}
       title={t('jobs.list.emptyTitle')}
       message={t('jobs.list.emptyMessage')}>
-      <Button icon={Plus} label={t('jobs.newJob.title')} onPress={openNewJob} />
+      <Button label={t('jobs.list.emptyAction')} onPress={openNewJob} />
     </EmptyState>
   ) : (
     <EmptyState

@@ -6,7 +6,11 @@ import {Notice} from '../../../components/Notice';
 import {getTimePart, toTimestamp} from '../../../domain/dates';
 import {getInputKey} from '../../../domain/invalidInputs';
 import {OXYGEN_INPUT_SCHEMA} from '../../../domain/jobSchemas';
-import {MIN_OXYGEN_PCT, hasUnresolvedLowOxygen} from '../../../domain/oxygen';
+import {
+  MIN_OXYGEN_PCT,
+  hasUnresolvedLowOxygen,
+  isUnfinishedOxygenText,
+} from '../../../domain/oxygen';
 import {useAdapters} from '../../../hooks/AppContext';
 import {useJobEntries} from '../../../hooks/useJobEntries';
 import {useText} from '../../../languages/useText';
@@ -88,8 +92,7 @@ export function OxygenCard({job, isReadOnly}) {
           schema={OXYGEN_INPUT_SCHEMA}
           value={tapped?.oxygenPct ?? null}
           invalidText={invalidText}
-          // A reading is permanent when low, so the "2" of "20.7" must not become one.
-          savesOnPause={false}
+          isUnfinished={isUnfinishedOxygenText}
           onChange={recordReading}
           onInvalidText={text =>
             entries.setInvalidInput({inputKey: INPUT_KEY, text})

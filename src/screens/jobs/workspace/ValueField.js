@@ -28,7 +28,7 @@ export function ValueField({
   schema,
   value,
   invalidText,
-  savesOnPause,
+  isUnfinished,
   action,
   onChange,
   onInvalidText,
@@ -43,7 +43,7 @@ export function ValueField({
     schema,
     value,
     invalidText,
-    savesOnPause,
+    isUnfinished,
     onValue: typedValue => onChange(typedValue, {isTyped: true}),
     onInvalidText: keepInvalidText,
   });

@@ -10,7 +10,7 @@ export function useValidatedText({
   schema,
   value,
   invalidText,
-  savesOnPause,
+  isUnfinished,
   onValue,
   onInvalidText,
 }) {
@@ -27,7 +27,7 @@ export function useValidatedText({
 
   const input = useAutosavedText({
     initialText: invalidText ?? String(value ?? ''),
-    savesOnPause,
+    isUnfinished,
     onSave: saveText,
   });
   const issue =
