@@ -31,7 +31,8 @@ export const fileSystem = {
   async readFileTail(path, byteCount) {
     const {size} = await nativeFs.stat(path);
     const position = Math.max(size - byteCount, 0);
-    return nativeFs.read(path, byteCount, position, 'base64');
+    // Android rejects a read that finds no bytes.
+    return size === 0 ? '' : nativeFs.read(path, byteCount, position, 'base64');
   },
 
   async listDirectory(path) {

@@ -11,11 +11,7 @@ import {
   readStoredJob,
   renderPhotoJob,
 } from '../../support/photoScreens';
-import {
-  changeAppState,
-  pressControl,
-  waitUntilGone,
-} from '../../support/renderApp';
+import {changeAppState, pressControl} from '../../support/renderApp';
 
 function getCameraProps() {
   return screen.getByTestId('camera-view', {includeHiddenElements: true}).props;
@@ -139,6 +135,21 @@ describe('guidance', () => {
 
     expect(screen.queryByRole('img', {name: 'Before cleaning'})).toBeNull();
   });
+});
+
+test('a running disinfection timer shows over the camera', async () => {
+  await renderPhotoJob({
+    async prepareJob(services, adapters, jobId) {
+      const {chemicalUses} = await services.jobs.getJob(jobId);
+      await services.jobEntries.startTimer({jobId, useId: chemicalUses[0].id});
+    },
+  });
+
+  await openGuidedCamera();
+
+  expect(await screen.findByRole('timer')).toHaveTextContent(
+    /^First disinfection/,
+  );
 });
 
 describe('failures', () => {
@@ -305,7 +316,6 @@ describe('the camera session', () => {
 
     expect(screen.getByTestId('camera-view').props.isActive).toBe(true);
     releaseCaptures();
-    await waitUntilGone('Step 2 of 11');
     await findButton('Step 1: Before cleaning, 1 photo');
   });
 

@@ -141,6 +141,18 @@ describe('a failed capture leaves no row and no file', () => {
     await expectCleanFailure(job, 'storage_full');
   });
 
+  test('when storage fills and the resize rejects', async () => {
+    const job = await openPhotoJob();
+    const {fileSystem, imageProcessor} = job.adapters;
+    const {resizeImage} = imageProcessor;
+    jest.spyOn(imageProcessor, 'resizeImage').mockImplementation(options => {
+      fileSystem.setFreeByteCount(1000);
+      return resizeImage(options);
+    });
+
+    await expectCleanFailure(job, 'storage_full');
+  });
+
   test('when the camera rejects', async () => {
     const job = await openPhotoJob();
     jest

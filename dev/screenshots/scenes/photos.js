@@ -91,7 +91,12 @@ export const scenes = [
   {
     name: 'photos-defect',
     options: {prepareData: addDefects},
-    openScene: preview => openSegment(preview, 'inspection'),
+    async openScene(preview) {
+      await openSegment(preview, 'inspection');
+      await preview.page
+        .getByRole('button', {name: preview.t('photos.library')})
+        .scrollIntoViewIfNeeded();
+    },
   },
   {
     name: 'photos-seal',

@@ -3,6 +3,7 @@ export default {
     missing: 'Missing',
     noPhoto: 'No photo',
     saving: 'Saving',
+    tileNumber: '{{number}} ',
     numberedStep: 'Step {{number}}: {{step}}',
     shootStep: 'Shoot step {{number}}: {{step}}',
     nextSegment: 'Next: Chemicals',

@@ -74,10 +74,9 @@ export function StepTile({step, state, photos, onPress}) {
       ]}>
       <TilePicture state={state} photos={photos} />
       <AppText variant="tab" maxFontSizeMultiplier={1.2} style={styles.name}>
-        <AppText
-          variant="tab"
-          maxFontSizeMultiplier={1.2}
-          color="textMuted">{`${number} `}</AppText>
+        <AppText variant="tab" maxFontSizeMultiplier={1.2} color="textMuted">
+          {t('photos.tileNumber', {number})}
+        </AppText>
         {name}
       </AppText>
     </Pressable>

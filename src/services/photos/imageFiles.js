@@ -8,6 +8,7 @@ import {assertFreeSpace, writeWithFreeSpace} from '../storageSpace';
 const MAX_CONCURRENT_DECODE_COUNT = 2;
 const MAX_CONCURRENT_DELETE_COUNT = 16;
 const MAX_IMAGE_BYTE_COUNT = 2 * 1024 * 1024;
+const JPEG_NAME_PATTERN = /\.jpe?g$/i;
 // This marker cannot occur inside compressed data, so a truncated file lacks it.
 const END_OF_IMAGE_MARKER = [0xff, 0xd9];
 
@@ -38,8 +39,26 @@ export function createImageFiles({adapters}) {
     );
   }
 
+  /** A failed `imageProcessor` call does not name the file that it began. */
+  async function deletePartialImages() {
+    const {cacheDirectory} = fileSystem;
+    for (const {name} of await fileSystem.listDirectory(cacheDirectory)) {
+      const path = `${cacheDirectory}/${name}`;
+      if (JPEG_NAME_PATTERN.test(name) && !(await isCompleteJpeg(path))) {
+        await fileSystem.deletePath(path);
+      }
+    }
+  }
+
+  /** Throws `storage_full` in place of `code` when the space has run out. */
   async function throwImageError(code, details) {
-    await assertFreeSpace(fileSystem, MAX_IMAGE_BYTE_COUNT);
+    await assertFreeSpace(fileSystem, MAX_IMAGE_BYTE_COUNT).catch(
+      async error => {
+        // No other image can be stored now, so none of these files is still needed.
+        await deletePartialImages().catch(() => {});
+        throw error;
+      },
+    );
     throw new AppError(code, details);
   }
 

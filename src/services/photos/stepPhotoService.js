@@ -53,6 +53,9 @@ export function createStepPhotoService({
         ids.push(await addStepPhoto({jobId, step, ...source}));
       } catch (error) {
         lastError = error;
+        if (error.code === 'storage_full') {
+          break;
+        }
       }
     }
     if (lastError && ids.length > 0) {

@@ -8,17 +8,22 @@ import {PHOTO_COLORS} from '../../../theme/palettes';
 
 /** The tank and the time that the next photo is filed under. */
 export function SiteLabel({job}) {
-  const {formatTank, formatTimestamp, joinDetails} = useText();
+  const {formatTank, formatTimestamp} = useText();
   const now = useNow();
   return (
     <View style={styles.label}>
-      <AppText
-        variant="smallLabel"
-        numberOfLines={2}
-        maxFontSizeMultiplier={1.2}
-        style={styles.text}>
-        {joinDetails(job.property.name, formatTank(job.tank))}
-      </AppText>
+      <View style={styles.names}>
+        {[job.property.name, formatTank(job.tank)].map((name, index) => (
+          <AppText
+            key={index}
+            variant="smallLabel"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.2}
+            style={styles.text}>
+            {name}
+          </AppText>
+        ))}
+      </View>
       <AppText
         variant="secondary"
         maxFontSizeMultiplier={1.2}
@@ -38,5 +43,7 @@ const styles = StyleSheet.create({
     backgroundColor: PHOTO_COLORS.label,
     pointerEvents: 'none',
   },
-  text: {color: PHOTO_COLORS.text},
+  // A long property name is cut short, and the tank moves to its own line.
+  names: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm},
+  text: {maxWidth: '100%', color: PHOTO_COLORS.text},
 });
