@@ -46,7 +46,7 @@ export function mountApp({adapters}) {
   render(<App initialMetrics={INITIAL_METRICS} />);
 }
 
-function unmountApp() {
+export function unmountApp() {
   act(() => Toast.hide());
   cleanup();
 }

@@ -10,7 +10,7 @@ export default {
       free: 'For a firm with up to {{limit}} properties.',
       pro: 'Properties, clients, tanks, workers and equipment are unlimited.',
       lapsed:
-        'Nothing has been deleted. You only cannot add properties beyond {{limit}}.',
+        'Nothing has been deleted. Everything works except adding a property beyond {{limit}}.',
     },
     fact: {expiresAt: 'Paid until', checkedAt: 'Last checked'},
     usage: {

@@ -116,13 +116,17 @@ export function PaywallScreen({navigation, route}) {
         {error ? (
           <Notice tone="warning" icon={WifiOff} message={formatError(error)} />
         ) : (
-          <ProductOptions
-            products={products}
-            selectedPeriod={product?.period}
-            onSelect={setPeriod}
-          />
+          <>
+            <ProductOptions
+              products={products}
+              selectedPeriod={product?.period}
+              onSelect={setPeriod}
+            />
+            <AppText variant="secondary">
+              {t('subscription.renewalTerms')}
+            </AppText>
+          </>
         )}
-        <AppText variant="secondary">{t('subscription.renewalTerms')}</AppText>
         <PlanComparison
           limits={getLimits(entitlement)}
           reachedType={limitType}
