@@ -14,7 +14,7 @@ export default {
     never: '未実施',
     lastBackup: '前回のバックアップ',
     lastBackupOn: '前回 {{date}}',
-    unsavedJobs: '完了した作業{{count}}件がこの端末にしかありません',
+    unsavedJobs: '完了した作業{{count}}件が未バックアップです',
     allSaved: '完了した作業はすべてバックアップ済みです',
     onlyCopy:
       'タンカルテはクラウドにデータを送らないため、バックアップが唯一の控えです。事務所のパソコン、USBメモリ、お使いのクラウドなど、この端末以外に保管してください。',

@@ -3,19 +3,21 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {IconTile} from '../../components/IconTile';
+import {useText} from '../../languages/useText';
 import {SPACING} from '../../theme/metrics';
 
-export function ArchiveCard({title, subtitle, children}) {
+export function ArchiveCard({title, fileName, byteSize}) {
+  const {formatByteCount} = useText();
   return (
     <Card>
       <View style={styles.heading}>
         <IconTile icon={FileArchive} />
         <View style={styles.texts}>
           <AppText variant="label">{title}</AppText>
-          <AppText variant="secondary">{subtitle}</AppText>
+          <AppText variant="secondary">{fileName}</AppText>
+          <AppText variant="secondary">{formatByteCount(byteSize)}</AppText>
         </View>
       </View>
-      {children}
     </Card>
   );
 }

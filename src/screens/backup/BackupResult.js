@@ -49,7 +49,7 @@ function AffectedJobs({jobs}) {
 
 /** `delivery` is `'save'` or `'share'` once the file has left the app. */
 export function BackupResult({backup, delivery}) {
-  const {t, formatByteCount, joinDetails} = useText();
+  const {t, joinDetails} = useText();
   const {file, byteSize, manifest, affectedJobs} = backup;
   return (
     <>
@@ -73,9 +73,9 @@ export function BackupResult({backup, delivery}) {
           t('common.photoCount', {
             count: manifest.counts.photos - manifest.missingPhotos.length,
           }),
-          formatByteCount(byteSize),
         )}
-        subtitle={file.fileName}
+        fileName={file.fileName}
+        byteSize={byteSize}
       />
       {affectedJobs.length > 0 && <AffectedJobs jobs={affectedJobs} />}
     </>
@@ -83,7 +83,7 @@ export function BackupResult({backup, delivery}) {
 }
 
 export function SetAsideResult({archive: {file, byteSize}}) {
-  const {t, formatByteCount} = useText();
+  const {t} = useText();
   return (
     <>
       <EmptyState
@@ -92,7 +92,11 @@ export function SetAsideResult({archive: {file, byteSize}}) {
         title={t('backup.setAsideReady')}
         message={t('backup.setAsideReadyMessage')}
       />
-      <ArchiveCard title={formatByteCount(byteSize)} subtitle={file.fileName} />
+      <ArchiveCard
+        title={t('backup.setAsideMessage')}
+        fileName={file.fileName}
+        byteSize={byteSize}
+      />
     </>
   );
 }

@@ -8,7 +8,7 @@ import {PhotoProblems} from './PhotoProblems';
 
 /** What a picked backup would replace. Its actions are hidden while `isRunning`. */
 export function RestorePreview({candidate, isRunning, onChooseAnother}) {
-  const {t, formatByteCount, formatTimestamp} = useText();
+  const {t, formatTimestamp} = useText();
   const navigation = useNavigation();
   const {fileName, byteSize, manifest, phoneCounts, newerJobCount} = candidate;
   const hasPhoneData = Object.values(phoneCounts).some(count => count > 0);
@@ -16,7 +16,8 @@ export function RestorePreview({candidate, isRunning, onChooseAnother}) {
     <>
       <ArchiveCard
         title={t('restore.madeOn', {date: formatTimestamp(manifest.createdAt)})}
-        subtitle={`${fileName}\n${formatByteCount(byteSize)}`}
+        fileName={fileName}
+        byteSize={byteSize}
       />
       {hasPhoneData && (
         <Notice
