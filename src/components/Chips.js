@@ -39,10 +39,11 @@ export function Chip({
 }
 
 /** Scrolls its chips sideways, past the gutter of `bleed` points on each side. */
-export function ChipRow({bleed = SPACING.lg, children}) {
+export function ChipRow({bleed = SPACING.lg, ref, children}) {
   const styles = useStyles();
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -71,6 +71,16 @@ describe('autosave', () => {
     ).toBeOnTheScreen();
   });
 
+  test('the record button closes the keypad and shows the value unrounded', async () => {
+    await renderWorkspace('Water');
+    await startTyping('Free chlorine', '0.095');
+
+    await pressControl('Free chlorine, record the value');
+
+    expect(await screen.findByText('0.095')).toBeOnTheScreen();
+    expect(screen.queryByLabelText(CHLORINE_INPUT)).toBeNull();
+  });
+
   test('invalid text stays with its range, and the last valid value is kept', async () => {
     await renderWorkspace('Water');
     await pressControl('Free chlorine 0.3', 'radio');

@@ -48,7 +48,8 @@ export function ValueField({
     onInvalidText: keepInvalidText,
   });
   const isCustom = value !== null && !presets.includes(value);
-  const isLongValue = formatDecimal(value).length > MAX_BUTTON_LENGTH;
+  const customLabel = isCustom && !isTyping ? formatDecimal(value) : undefined;
+  const isLongValue = customLabel?.length > MAX_BUTTON_LENGTH;
   const isInputShown = isTyping || invalidText !== undefined;
   const buttonStyle =
     presets.length > 4 && width < SIX_COLUMN_WIDTH
@@ -88,9 +89,14 @@ export function ValueField({
     input.changeText(text);
   }
 
-  function finishTyping() {
+  // A blur leaves the input in place, so that the buttons do not move under the next tap.
+  function saveTyping() {
     input.flushText();
     typingStartRef.current = null;
+  }
+
+  function finishTyping() {
+    saveTyping();
     setIsTyping(false);
   }
 
@@ -116,9 +122,9 @@ export function ValueField({
         <ChoiceButton
           role="button"
           icon={KeyboardIcon}
-          label={isCustom ? formatDecimal(value) : undefined}
+          label={customLabel}
           accessibilityLabel={t('jobs.value.type', {label})}
-          aria-valuetext={isCustom ? formatDecimal(value) : undefined}
+          aria-valuetext={customLabel}
           isSelected={isCustom}
           onPress={openKeypad}
           style={[buttonStyle, isLongValue && styles.longButton]}
@@ -147,7 +153,8 @@ export function ValueField({
           }
           onChangeText={changeText}
           onFocus={startTyping}
-          onBlur={finishTyping}
+          onBlur={saveTyping}
+          onSubmitEditing={finishTyping}
         />
       )}
       {input.error && (

@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import {useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Badge} from '../../../components/Badge';
 import {Chip, ChipRow} from '../../../components/Chips';
@@ -6,6 +7,9 @@ import {Header} from '../../../components/Header';
 import {useToday} from '../../../hooks/useToday';
 import {useText} from '../../../languages/useText';
 import {SPACING} from '../../../theme/metrics';
+
+// Keeps part of the previous tank's chip in view beside the selected one.
+const SCROLL_MARGIN = 96;
 
 function StatusBadge({job: {status, revision}}) {
   const {t} = useText();
@@ -24,9 +28,38 @@ function StatusBadge({job: {status, revision}}) {
   );
 }
 
+function VisitSwitcher({jobId, visitJobs, onSelectJob}) {
+  const {t, formatTank} = useText();
+  const rowRef = useRef(null);
+  const scrollToChip = ({nativeEvent: {layout}}) =>
+    rowRef.current?.scrollTo({
+      x: Math.max(layout.x - SCROLL_MARGIN, 0),
+      animated: false,
+    });
+  return (
+    <View
+      role="radiogroup"
+      aria-label={t('jobs.visitTanks')}
+      style={styles.visit}>
+      <ChipRow ref={rowRef}>
+        {visitJobs.map(({id, status, tankKind, tankName}) => (
+          <View key={id} onLayout={id === jobId ? scrollToChip : undefined}>
+            <Chip
+              label={formatTank({kind: tankKind, name: tankName})}
+              icon={status === 'completed' ? Check : undefined}
+              isSelected={id === jobId}
+              onPress={() => onSelectJob(id)}
+            />
+          </View>
+        ))}
+      </ChipRow>
+    </View>
+  );
+}
+
 /** Names the job, and switches between the tanks of its visit. */
 export function WorkspaceHeader({job, visitJobs, onSelectJob}) {
-  const {t, formatNearDate, formatTank, joinDetails} = useText();
+  const {formatNearDate, formatTank, joinDetails} = useText();
   const today = useToday();
   return (
     <>
@@ -39,22 +72,11 @@ export function WorkspaceHeader({job, visitJobs, onSelectJob}) {
         <StatusBadge job={job} />
       </Header>
       {visitJobs.length > 1 && (
-        <View
-          role="radiogroup"
-          aria-label={t('jobs.visitTanks')}
-          style={styles.visit}>
-          <ChipRow>
-            {visitJobs.map(({id, status, tankKind, tankName}) => (
-              <Chip
-                key={id}
-                label={formatTank({kind: tankKind, name: tankName})}
-                icon={status === 'completed' ? Check : undefined}
-                isSelected={id === job.id}
-                onPress={() => onSelectJob(id)}
-              />
-            ))}
-          </ChipRow>
-        </View>
+        <VisitSwitcher
+          jobId={job.id}
+          visitJobs={visitJobs}
+          onSelectJob={onSelectJob}
+        />
       )}
     </>
   );
