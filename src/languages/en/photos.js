@@ -4,6 +4,7 @@ export default {
     noPhoto: 'No photo',
     saving: 'Saving',
     tileNumber: '{{number}} ',
+    stepOption: '{{number}}. {{step}}',
     numberedStep: 'Step {{number}}: {{step}}',
     shootStep: 'Shoot step {{number}}: {{step}}',
     nextSegment: 'Next: Chemicals',

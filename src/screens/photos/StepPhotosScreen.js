@@ -2,11 +2,12 @@ import {useNavigation} from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import {useState} from 'react';
 import {Button} from '../../components/Button';
-import {filterByStep, getStepNumber} from '../../domain/steps';
+import {filterByStep} from '../../domain/steps';
 import {useText} from '../../languages/useText';
 import {useMoveStepPhotoMutation} from '../../store/photosApi';
 import {PhotoJobView} from './PhotoJobView';
 import {StepPicker} from './StepPicker';
+import {getStepValues} from './stepText';
 import {Filmstrip} from './viewer/Filmstrip';
 import {PhotoViewer} from './viewer/PhotoViewer';
 
@@ -43,10 +44,7 @@ function StepPhotos({job, initialStep}) {
       job={job}
       owner={{type: 'step', id: photo?.id, jobId: job.id}}
       photo={photo}
-      title={t('photos.numberedStep', {
-        number: getStepNumber(step),
-        step: t(`terms.step.${step}`),
-      })}
+      title={t('photos.numberedStep', getStepValues(t, step))}
       primaryAction={
         <Button
           icon={Camera}

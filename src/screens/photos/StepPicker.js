@@ -1,7 +1,8 @@
 import {PickerSheet} from '../../components/PickerSheet';
 import {STEPS} from '../../domain/enums';
-import {filterByStep, getStepNumber} from '../../domain/steps';
+import {filterByStep} from '../../domain/steps';
 import {useText} from '../../languages/useText';
+import {getStepValues} from './stepText';
 
 /** Picks one of the steps, each shown with its count among `photos`. */
 export function StepPicker({title, photos, selectedStep, onSelect, onClose}) {
@@ -10,7 +11,7 @@ export function StepPicker({title, photos, selectedStep, onSelect, onClose}) {
     const count = filterByStep(photos, step).length;
     return {
       id: step,
-      title: `${getStepNumber(step)}. ${t(`terms.step.${step}`)}`,
+      title: t('photos.stepOption', getStepValues(t, step)),
       badge:
         count > 0
           ? {label: t('common.photoCount', {count})}

@@ -2,12 +2,12 @@ import Camera from 'lucide-react-native/icons/camera';
 import ImageIcon from 'lucide-react-native/icons/image';
 import {ActivityIndicator, Pressable, View} from 'react-native';
 import {AppText} from '../../components/AppText';
-import {getStepNumber} from '../../domain/steps';
 import {useText} from '../../languages/useText';
 import {RADII, SPACING} from '../../theme/metrics';
 import {PHOTO_COLORS} from '../../theme/palettes';
 import {createStylesHook, useColors} from '../../theme/ThemeContext';
 import {Thumbnail} from '../shared/Thumbnail';
+import {getStepValues} from './stepText';
 
 function TilePicture({state, photos}) {
   const {t} = useText();
@@ -55,8 +55,7 @@ function TilePicture({state, photos}) {
 export function StepTile({step, state, photos, onPress}) {
   const {t} = useText();
   const styles = useStyles();
-  const number = getStepNumber(step);
-  const name = t(`terms.step.${step}`);
+  const stepValues = getStepValues(t, step);
   const status =
     state === 'photographed'
       ? t('common.photoCount', {count: photos.length})
@@ -64,7 +63,7 @@ export function StepTile({step, state, photos, onPress}) {
   return (
     <Pressable
       role="button"
-      aria-label={`${t('photos.numberedStep', {number, step: name})}, ${status}`}
+      aria-label={`${t('photos.numberedStep', stepValues)}, ${status}`}
       disabled={state === 'saving' || state === 'noPhoto'}
       onPress={onPress}
       style={({pressed}) => [
@@ -75,9 +74,9 @@ export function StepTile({step, state, photos, onPress}) {
       <TilePicture state={state} photos={photos} />
       <AppText variant="tab" maxFontSizeMultiplier={1.2} style={styles.name}>
         <AppText variant="tab" maxFontSizeMultiplier={1.2} color="textMuted">
-          {t('photos.tileNumber', {number})}
+          {t('photos.tileNumber', stepValues)}
         </AppText>
-        {name}
+        {stepValues.step}
       </AppText>
     </Pressable>
   );

@@ -5,14 +5,11 @@ import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {ScrollBody} from '../../components/Screen';
 import {STEPS} from '../../domain/enums';
-import {
-  filterByStep,
-  getStepNumber,
-  listMissingSteps,
-} from '../../domain/steps';
+import {filterByStep, listMissingSteps} from '../../domain/steps';
 import {useText} from '../../languages/useText';
 import {SPACING} from '../../theme/metrics';
 import {FailedShotsNotice} from './FailedShotsNotice';
+import {getStepValues} from './stepText';
 import {StepTile} from './StepTile';
 import {useShots} from './useShots';
 
@@ -73,10 +70,7 @@ export function StepsAction({job, onNext}) {
   return (
     <Button
       icon={Camera}
-      label={t('photos.shootStep', {
-        number: getStepNumber(step),
-        step: t(`terms.step.${step}`),
-      })}
+      label={t('photos.shootStep', getStepValues(t, step))}
       onPress={() => navigation.navigate('Camera', {jobId: job.id})}
     />
   );
