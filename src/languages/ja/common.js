@@ -1,6 +1,5 @@
 export default {
   common: {
-    add: '追加',
     back: '戻る',
     cancel: 'キャンセル',
     clear: 'クリア',
