@@ -123,7 +123,8 @@ const useStyles = createStylesHook(colors => ({
   countLabel: {color: PHOTO_COLORS.text},
   name: {
     minHeight: 43,
-    paddingHorizontal: SPACING.sm,
+    paddingLeft: SPACING.sm,
+    paddingRight: 2,
     paddingTop: 6,
     paddingBottom: 5,
   },
