@@ -11,7 +11,7 @@ const GRAIN_SIZE = {width: 672, height: 504};
  * paths. They have 12 megapixels, and no two are equal.
  */
 export async function writeNoisyPhotos(directory, photoCount) {
-  const noise = {type: 'gaussian', mean: 128, sigma: 24};
+  const noise = {type: 'gaussian', mean: 128, sigma: 45};
   const grain = await sharp({
     create: {
       width: GRAIN_SIZE.width + photoCount,

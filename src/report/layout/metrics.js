@@ -6,7 +6,7 @@ export const PAGE_MARGIN_PT = 34;
 export const PAGE_WIDTH = 702;
 // 8 less than the printable height, so that rounding never adds a blank sheet.
 export const PAGE_HEIGHT = 1023;
-export const FOOTER_HEIGHT = 40;
+const FOOTER_HEIGHT = 40;
 export const BODY_HEIGHT = PAGE_HEIGHT - FOOTER_HEIGHT;
 
 export const GAP = 10;

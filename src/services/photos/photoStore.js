@@ -14,7 +14,7 @@ const STORE_PRIORITY = 1;
 /** The sizes of the cached copies. */
 const COPY_SIZES = {
   thumbnail: {maxEdge: 400, quality: 70},
-  report: {maxEdge: 900, quality: 62},
+  report: {maxEdge: 820, quality: 60},
 };
 
 /** Owns the image files: a file is written before its row and deleted after it. */
