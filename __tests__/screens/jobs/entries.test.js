@@ -1,4 +1,5 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {createPaths} from '../../../src/services/paths';
 import {advanceClock} from '../../support/jobs';
 import {
   openWorkspace,
@@ -58,6 +59,19 @@ describe('autosave', () => {
     await restartAt(app, 'Safety');
 
     expect(await screen.findByText('Before entry · 9 of 9')).toBeOnTheScreen();
+  });
+
+  test('a failed save is reported, and its tick is taken back', async () => {
+    const {adapters} = await renderWorkspace('Safety');
+    const connection = await adapters.database.open(
+      createPaths(adapters.fileSystem).recordsDatabase,
+    );
+    await connection.execute('PRAGMA query_only = ON');
+
+    await pressControl('Ventilation running', 'checkbox');
+
+    expect(await screen.findByText(/^Something went wrong/)).toBeOnTheScreen();
+    expect(await screen.findByText('Before entry · 0 of 9')).toBeOnTheScreen();
   });
 
   test('pending text is saved on leaving the segment', async () => {

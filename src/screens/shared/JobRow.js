@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {ListRow} from '../../components/ListRow';
+import {useIsNarrow} from '../../hooks/useIsNarrow';
 import {useText} from '../../languages/useText';
 import {JOB_STATUS_TONES} from '../../theme/palettes';
 import {Thumbnail} from './Thumbnail';
@@ -8,9 +9,10 @@ import {Thumbnail} from './Thumbnail';
 export function JobRow({job, title = job.propertyName, subtitle}) {
   const {t, formatDate, formatTank, joinDetails} = useText();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   return (
     <ListRow
-      leading={<Thumbnail filePath={job.coverPath} />}
+      leading={!isNarrow && <Thumbnail filePath={job.coverPath} />}
       title={title}
       subtitle={
         subtitle ??

@@ -8,9 +8,9 @@ import {
   isReadingBlank,
   listAbnormalFields,
 } from '../../../domain/waterReadings';
+import {useIsNarrow} from '../../../hooks/useIsNarrow';
 import {useText} from '../../../languages/useText';
 import {SPACING} from '../../../theme/metrics';
-import {useIsNarrow} from '../workspace/useIsNarrow';
 import {
   POINT_ICONS,
   describeChlorine,

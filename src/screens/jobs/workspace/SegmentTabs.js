@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import {Pressable, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
+import {useIsNarrow} from '../../../hooks/useIsNarrow';
 import {useText} from '../../../languages/useText';
 import {
   LARGE_TARGET_SIZE,
@@ -10,7 +11,6 @@ import {
 } from '../../../theme/metrics';
 import {createStylesHook, useColors} from '../../../theme/ThemeContext';
 import {SEGMENTS, SEGMENT_ICONS} from './segments';
-import {useIsNarrow} from './useIsNarrow';
 
 /** Returns `{status, count}` for the tab's mark, or null while the segment is simply unfinished. */
 function getMark(segment, findings) {
