@@ -5,7 +5,7 @@ import {
   useEffect,
   useState,
 } from 'react';
-import {BackHandler, Keyboard, ScrollView, View} from 'react-native';
+import {BackHandler, Keyboard, Platform, ScrollView, View} from 'react-native';
 import {useText} from '../languages/useText';
 import {RADII, SPACING} from '../theme/metrics';
 import {createStylesHook} from '../theme/ThemeContext';
@@ -34,6 +34,10 @@ function ConfirmDialog({
   const styles = useStyles();
 
   useEffect(() => {
+    // Only Android has a hardware back button.
+    if (Platform.OS !== 'android') {
+      return;
+    }
     const subscription = BackHandler.addEventListener(
       'hardwareBackPress',
       () => {
