@@ -145,7 +145,7 @@ test('a silently truncated manifest is not offered', async () => {
   });
 });
 
-test.each(['records', 'photos', 'archive'])(
+test.each(['records', 'archive'])(
   'a cancel in the %s phase leaves no file',
   async phase => {
     const {services, adapters, paths} = await openSeededPhone();

@@ -36,8 +36,8 @@ export default {
     create: 'Create backup',
     phase: {
       records: 'Copying records',
-      photos: 'Checking photos',
       archive: 'Writing the file',
+      rewrite: 'Listing damaged photos',
     },
     keepOpen: 'Keep Tankarte open until this finishes.',
     failed: 'No backup was made',

@@ -34,8 +34,8 @@ export default {
     create: 'バックアップを作成',
     phase: {
       records: '記録をコピー中',
-      photos: '写真を確認中',
       archive: 'ファイルを作成中',
+      rewrite: '破損した写真を記録中',
     },
     keepOpen: '終わるまでアプリを開いたままにしてください。',
     failed: 'バックアップを作成できませんでした',

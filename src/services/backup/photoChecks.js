@@ -1,24 +1,23 @@
 import {throwIfAborted} from '../cancellation';
-import {indexByteSizes, listFiles} from '../files/fileTree';
+import {indexByteSizes} from '../files/fileTree';
 
 // Reading one file overlaps with hashing another.
 const HASH_BATCH_SIZE = 16;
 
-/** Returns the paths of the `files` that are not among `photos`. */
-export function findUnlistedPaths(files, photos) {
-  const listedPaths = new Set(photos.map(photo => photo.path));
+/** Returns the paths of the `files` that are not among `listedFiles`. */
+export function findUnlistedPaths(files, listedFiles) {
+  const listedPaths = new Set(listedFiles.map(file => file.path));
   return files.map(file => file.path).filter(path => !listedPaths.has(path));
 }
 
 /**
- * Compares the files under `directory` with `photos` (`[{path, byteSize, sha256}]`).
- * Each of `damagedPhotos` carries the size and hash that its file has now.
+ * Resolves those of the `files` under `directory` that differ from `photos`
+ * (`[{path, byteSize, sha256}]`), each with the size and hash that it has now.
  */
-export async function comparePhotoFiles(
+export async function findDamagedPhotos(
   fileSystem,
-  {directory, photos, signal, onProgress},
+  {directory, files, photos, signal, onProgress},
 ) {
-  const files = await listFiles(fileSystem, directory);
   const byteSizes = indexByteSizes(files);
   const presentPhotos = photos.filter(photo => byteSizes.has(photo.path));
   const damagedPhotos = [];
@@ -34,14 +33,10 @@ export async function comparePhotoFiles(
 
   for (let index = 0; index < presentPhotos.length; index += HASH_BATCH_SIZE) {
     throwIfAborted(signal);
-    onProgress(index / presentPhotos.length);
+    onProgress?.(index / presentPhotos.length);
     await Promise.all(
       presentPhotos.slice(index, index + HASH_BATCH_SIZE).map(checkPhoto),
     );
   }
-  return {
-    damagedPhotos,
-    missingPhotos: findUnlistedPaths(photos, files),
-    unlistedPaths: findUnlistedPaths(files, photos),
-  };
+  return damagedPhotos;
 }

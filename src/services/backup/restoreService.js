@@ -9,9 +9,10 @@ import {
 import {toTimestamp} from '../../domain/dates';
 import {throwIfAborted} from '../cancellation';
 import {createUuid} from '../createUuid';
+import {listFiles} from '../files/fileTree';
 import {PHOTO_GENERATION_KEY} from '../photos/photoStore';
 import {assertFreeSpace} from '../storageSpace';
-import {comparePhotoFiles} from './photoChecks';
+import {findDamagedPhotos, findUnlistedPaths} from './photoChecks';
 import {createProgressReporter} from './progress';
 import {prepareSnapshot} from './snapshotVerification';
 
@@ -57,14 +58,19 @@ export function createRestoreService(context) {
   }
 
   async function verifyPhotos(directory, photos, {signal, reportProgress}) {
-    const {missingPhotos, damagedPhotos, unlistedPaths} =
-      await comparePhotoFiles(fileSystem, {
-        directory,
-        photos,
-        signal,
-        onProgress: fraction => reportProgress('photos', fraction),
-      });
-    const path = missingPhotos[0] ?? damagedPhotos[0]?.path ?? unlistedPaths[0];
+    const files = await listFiles(fileSystem, directory);
+    const damagedPhotos = await findDamagedPhotos(fileSystem, {
+      directory,
+      files,
+      photos,
+      signal,
+      onProgress: fraction => reportProgress('photos', fraction),
+    });
+    const [path] = [
+      ...findUnlistedPaths(photos, files),
+      ...findUnlistedPaths(files, photos),
+      ...damagedPhotos.map(photo => photo.path),
+    ];
     if (path) {
       throw createAlteredError(path);
     }
