@@ -14,7 +14,7 @@ export async function startApp(adapters, i18n) {
   const store = await createStore({
     services,
     storage,
-    onMutationError: error =>
+    onWriteError: error =>
       showErrorToast(createFormats(i18n.t, i18n.language).formatError(error)),
   });
   return {services, store};

@@ -80,8 +80,10 @@ export async function pickDate(label, date) {
   await pressControl('Done');
 }
 
+// Compares a count, because a failed poll would print every matching element.
 export function waitUntilGone(text) {
-  return waitFor(() => expect(screen.queryAllByText(text)).toHaveLength(0));
+  const countMatches = () => screen.queryAllByText(text).length;
+  return waitFor(() => expect(countMatches()).toBe(0));
 }
 
 /** Moves the app to `'active'` or `'background'`. */

@@ -1,4 +1,10 @@
-import {shiftDays, shiftMonths, toDate} from '../../src/domain/dates';
+import {
+  parseDate,
+  shiftDays,
+  shiftMonths,
+  toDate,
+  toTimestamp,
+} from '../../src/domain/dates';
 import {STEPS} from '../../src/domain/enums';
 import {recordSampleJob} from './recordSampleJob';
 import {createSampleTexts} from './sampleNames';
@@ -140,4 +146,7 @@ export async function seedSampleFirm(
     points: ['receiving'],
     isCompleted: false,
   });
+  await services.backupStatus.recordDelivery(
+    toTimestamp(parseDate(shiftDays(today, -3))),
+  );
 }

@@ -9,22 +9,26 @@ import {entitlementSlice, selectEntitlement} from './entitlementSlice';
 import {preferencesSlice} from './preferencesSlice';
 import {shotsSlice} from './shotsSlice';
 
-function createErrorMiddleware(onMutationError) {
+function createErrorMiddleware(onWriteError) {
   return () => next => action => {
     if (isRejectedWithValue(action) && action.meta.arg.type === 'mutation') {
-      onMutationError(action.payload);
+      onWriteError(action.payload);
     }
     return next(action);
   };
 }
 
 /** Resolves the store once the persisted slices are loaded. */
-export async function createStore({services, storage, onMutationError}) {
+export async function createStore({services, storage, onWriteError}) {
   const reducer = persistReducer(
     // A timeout would replace the stored slices with their initial state.
     {
       key: 'root',
-      storage,
+      storage: {
+        ...storage,
+        setItem: (key, value) =>
+          storage.setItem(key, value).catch(onWriteError),
+      },
       whitelist: ['preferences', 'entitlement'],
       timeout: 0,
     },
@@ -41,7 +45,7 @@ export async function createStore({services, storage, onMutationError}) {
         // Both checks walk every cached list on each action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(api.middleware, createErrorMiddleware(onMutationError)),
+      }).concat(api.middleware, createErrorMiddleware(onWriteError)),
   });
   store.subscribe(() =>
     services.limits.setEntitlement(selectEntitlement(store.getState())),

@@ -39,7 +39,11 @@ test('one deadline’s notification gives its due date and opens its record', as
       body: 'DPD reagent · Lot 2506',
       data: {
         route: 'RecordDetail',
-        params: JSON.stringify({type: 'chemical', id}),
+        params: JSON.stringify({
+          type: 'chemical',
+          id,
+          deadlineType: 'chemical',
+        }),
       },
     },
   ]);

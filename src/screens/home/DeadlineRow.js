@@ -44,6 +44,7 @@ export const DeadlineRow = memo(function DeadlineRow({deadline, today}) {
         navigation.navigate('RecordDetail', {
           type: deadline.recordType,
           id: deadline.recordId,
+          deadlineType: deadline.deadlineType,
         })
       }
     />

@@ -20,6 +20,7 @@ function createSingleContent(deadline, text) {
       params: JSON.stringify({
         type: deadline.recordType,
         id: deadline.recordId,
+        deadlineType: deadline.deadlineType,
       }),
     },
   };
