@@ -24,11 +24,10 @@ export function SearchResultRow({type, record}) {
   const {t, formatDate, formatTank, joinDetails} = text;
   const navigation = useNavigation();
   if (type === 'job') {
-    const subtitle = joinDetails(
-      record.reportNumber,
+    const subtitle = [
+      joinDetails(record.reportNumber, formatDate(record.workDate)),
       formatTank({kind: record.tankKind, name: record.tankName}),
-      formatDate(record.workDate),
-    );
+    ].join('\n');
     return <JobRow job={record} subtitle={subtitle} />;
   }
   return (
