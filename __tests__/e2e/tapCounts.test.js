@@ -70,7 +70,9 @@ describe.each([
   });
 
   test('prints a report for each tank, the receiving tank first', () => {
-    const tankRows = lines.filter(line => /^Tank \|.*Specification/.test(line));
+    const tankRows = lines.filter(line =>
+      /^Tank \| .+ \| Specification/.test(line),
+    );
     expect(tankRows.map(line => line.split(' | ')[1])).toEqual(tanks);
   });
 
