@@ -49,12 +49,13 @@ export function createFakeArchive({storage}) {
       });
     },
 
-    extractArchive({archivePath, targetDirectory, onProgress}) {
+    extractArchive({archivePath, targetDirectory, entryPaths, onProgress}) {
       return runExclusively(onProgress, async (signal, reportProgress) => {
         const archiveByteCount = fs.statSync(archivePath).size;
         let extractedByteCount = 0;
         await visitZipEntries(archivePath, async (entry, openStream) => {
-          if (entry.isDirectory) {
+          const isSelected = entryPaths?.includes(entry.path) ?? true;
+          if (entry.isDirectory || !isSelected) {
             return;
           }
           const filePath = path.join(targetDirectory, entry.path);

@@ -59,3 +59,15 @@ test('extraction refuses an entry that points outside the target directory', asy
     }),
   ).rejects.toThrow('is outside');
 });
+
+test('entryPaths limits extraction to those entries', async () => {
+  const targetDirectory = fakes.getPath('output');
+
+  await fakes.archive.extractArchive({
+    archivePath: await createArchive(),
+    targetDirectory,
+    entryPaths: ['manifest.json'],
+  });
+
+  expect(fs.readdirSync(targetDirectory)).toEqual(['manifest.json']);
+});

@@ -62,3 +62,15 @@ test('cancel reaches the native module', async () => {
   await archive.cancel();
   expect(nativeZip.cancel).toHaveBeenCalledTimes(1);
 });
+
+test('entryPaths reaches the native module', async () => {
+  nativeZip.unzip.mockResolvedValueOnce('/b');
+  await archive.extractArchive({
+    archivePath: '/a.zip',
+    targetDirectory: '/b',
+    entryPaths: ['manifest.json'],
+  });
+  expect(nativeZip.unzip).toHaveBeenLastCalledWith('/a.zip', '/b', 'UTF-8', [
+    'manifest.json',
+  ]);
+});

@@ -34,8 +34,10 @@ export const archive = {
       zip(sourcePaths, targetPath, NO_COMPRESSION),
     ),
 
-  extractArchive: ({archivePath, targetDirectory, onProgress}) =>
-    runWithProgress(onProgress, () => unzip(archivePath, targetDirectory)),
+  extractArchive: ({archivePath, targetDirectory, entryPaths, onProgress}) =>
+    runWithProgress(onProgress, () =>
+      unzip(archivePath, targetDirectory, {entries: entryPaths}),
+    ),
 
   async listEntries(archivePath) {
     const entries = await listContents(archivePath);
