@@ -140,6 +140,26 @@ test('a deadline opens its record', async () => {
   expect(await screen.findByText('Next cleaning due')).toBeOnTheScreen();
 });
 
+test.each([
+  ['Supervisor certificate', 'Renew certificate'],
+  ['Stool test', 'Record stool test'],
+])('the deadline “%s” docks the action “%s”', async (title, expected) => {
+  // The training shortfall is the worker's most urgent deadline.
+  await renderApp({
+    seed: services =>
+      services.registers.createRecord('worker', {
+        name: 'Suzuki',
+        role: 'supervisor',
+        certificateExpiry: '2027-03-11',
+        lastStoolTestOn: '2026-07-20',
+      }),
+  });
+
+  await pressControl(new RegExp(`^${title}, Suzuki`));
+
+  expect(await findButton(expected)).toBeOnTheScreen();
+});
+
 test('a deadline turns overdue on a return to the foreground', async () => {
   const {adapters} = await renderApp({
     seed: services => createExpiringChemical(services, 0),

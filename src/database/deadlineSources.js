@@ -1,5 +1,5 @@
 import {selectRecords} from './records';
-import {selectTankSummaries} from './tanks';
+import {selectActiveTanks} from './tanks';
 
 async function selectActiveRecords(database, type) {
   const records = await selectRecords(database, type);
@@ -29,9 +29,8 @@ function selectCurrentRegistration(database) {
 
 /** Returns the input of `calculateDeadlines`, with one statement for each register. */
 export async function selectDeadlineSources(database) {
-  const tanks = await selectTankSummaries(database);
   return {
-    tanks: tanks.filter(tank => tank.isActive),
+    tanks: await selectActiveTanks(database),
     registration: await selectCurrentRegistration(database),
     workers: await selectActiveRecords(database, 'worker'),
     trainings: await selectRecords(database, 'training'),

@@ -38,6 +38,8 @@ function listCleaningDeadlines(tanks) {
     const dueOn = cleanedOn && calculateNextDueDate(cleanedOn);
     return cleanedTanks.map(tank =>
       createDeadline('cleaning', tank.id, dueOn, {
+        propertyId: tank.propertyId,
+        clientId: tank.clientId,
         name: tank.propertyName,
         tankKind: tank.kind,
         tankName: tank.name,

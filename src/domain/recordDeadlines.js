@@ -1,22 +1,23 @@
 import {groupBy} from './groupBy';
 
-/**
- * Returns a Map from each record id to its deadlines, in the order of
- * `deadlines`. The deadline of each of `tanks` also belongs to its property and
- * its client.
- */
-export function indexDeadlinesByRecord(deadlines, tanks = []) {
-  const tanksById = new Map(tanks.map(tank => [tank.id, tank]));
-  const tankDeadlines = deadlines.filter(({recordId}) =>
-    tanksById.has(recordId),
+const OWNER_FIELDS = {client: 'clientId', property: 'propertyId'};
+
+// A client or property owns the cleaning deadlines of its tanks.
+const getOwnerField = type => OWNER_FIELDS[type] ?? 'recordId';
+
+/** Returns a Map from the id of each record of `types` to its `deadlines`, in their order. */
+export function indexDeadlines(deadlines, types) {
+  return new Map(
+    types
+      .map(getOwnerField)
+      .flatMap(fieldName => [...groupBy(deadlines, each => each[fieldName])]),
   );
-  const groupByParent = fieldName =>
-    groupBy(tankDeadlines, ({recordId}) => tanksById.get(recordId)[fieldName]);
-  return new Map([
-    ...groupBy(deadlines, deadline => deadline.recordId),
-    ...groupByParent('propertyId'),
-    ...groupByParent('clientId'),
-  ]);
+}
+
+/** Returns the `deadlines` of one record, in their order. */
+export function filterRecordDeadlines(deadlines, type, id) {
+  const fieldName = getOwnerField(type);
+  return deadlines.filter(deadline => deadline[fieldName] === id);
 }
 
 /** Returns `[{urgency, count}]` of the deadlines that need action, most urgent first. */

@@ -1,5 +1,5 @@
-import {useNavigation} from '@react-navigation/native';
 import {useServices} from './AppContext';
+import {usePushScreen} from './usePushScreen';
 
 /**
  * Returns `ensureRoom(type, next)`, which resolves whether another record of
@@ -7,13 +7,14 @@ import {useServices} from './AppContext';
  * continues to the route `next`.
  */
 export function useLimitGuard() {
-  const navigation = useNavigation();
+  const pushScreen = usePushScreen();
   const {limits} = useServices();
 
   return async function ensureRoom(type, next) {
-    const isAtLimit = await limits.isAtLimit(type);
+    // After a failed count the write still enforces the limit and reports errors.
+    const isAtLimit = await limits.isAtLimit(type).catch(() => false);
     if (isAtLimit) {
-      navigation.push('Paywall', {limitType: type, next});
+      pushScreen('Paywall', {limitType: type, next});
     }
     return !isAtLimit;
   };

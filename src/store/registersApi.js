@@ -64,11 +64,15 @@ export const {
       providesTags: ['JobList'],
     }),
     saveFirm: defineChange(build, ({firm}, fields) => firm.saveFirm(fields)),
-    createRecord: defineChange(build, ({registers}, {type, fields}) =>
-      registers.createRecord(type, fields),
-    ),
-    replaceRecord: defineChange(build, ({registers}, {type, id, fields}) =>
-      registers.replaceRecord(type, id, fields),
+    createRecord: defineChange(build, async ({registers}, {type, fields}) => ({
+      id: await registers.createRecord(type, fields),
+      fields,
+    })),
+    replaceRecord: defineChange(
+      build,
+      async ({registers}, {type, id, fields}) => ({
+        id: await registers.replaceRecord(type, id, fields),
+      }),
     ),
     updateRecord: defineChange(build, ({registers}, {type, id, changes}) =>
       registers.updateRecord(type, id, changes),

@@ -75,7 +75,7 @@ export default {
     line: '{{date}} {{subject}}',
     moreLines: 'ほか{{remainingCount}}件（期限は{{date}}以降）',
     deniedTitle: '通知がオフになっています',
-    deniedMessage: '許可すると、期限の前にお知らせします。',
+    deniedMessage: '許可すると期限前にお知らせします。',
     failedTitle: '通知を予約できませんでした',
   },
 };

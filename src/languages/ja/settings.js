@@ -7,7 +7,7 @@ export default {
     firmProfile: '自社情報',
     firmProfileHint: '報告書の社名・住所・社印',
     restore: 'バックアップから復元',
-    restoreHint: 'この端末のデータを置き換えます',
+    restoreHint: '端末のデータを置き換え',
     csvImport: 'CSVの取り込み',
     csvImportHint: '表計算ソフトの台帳を登録',
     csvExport: 'CSVの書き出し',
@@ -31,7 +31,7 @@ export default {
   reminderSettings: {
     title: '期限の通知',
     hint: '何日前に知らせるかを設定',
-    introduction: 'その日のお知らせは、9:00にまとめて届きます。',
+    introduction: '通知は朝9時にまとめて届きます。',
     stages: '通知のタイミング',
     off: '通知しない',
     daysBefore: '{{days}}日前',

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {ListRow} from '../../components/ListRow';
 import {isTrainingShortfall} from '../../domain/deadlines';
+import {useIsNarrow} from '../../hooks/useIsNarrow';
 import {
   describeDeadline,
   describeTrainingShortfall,
@@ -30,12 +31,13 @@ function describeStatus(deadline, today, text) {
 export const DeadlineRow = memo(function DeadlineRow({deadline, today}) {
   const text = useText();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const {title, detail} = describeDeadline(deadline, text);
   const {status, badgeLabel} = describeStatus(deadline, today, text);
   const tone = URGENCY_TONES[deadline.urgency];
   return (
     <ListRow
-      icon={DEADLINE_ICONS[deadline.deadlineType]}
+      icon={!isNarrow && DEADLINE_ICONS[deadline.deadlineType]}
       tone={tone}
       title={title}
       subtitle={text.joinDetails(detail, status)}

@@ -1,5 +1,8 @@
+import {filterRecordDeadlines} from '../../domain/recordDeadlines';
+import {useToday} from '../../hooks/useToday';
 import {useText} from '../../languages/useText';
 import {combineQueries} from '../../store/combineQueries';
+import {useListDeadlinesQuery} from '../../store/deadlinesApi';
 import {useGetRecordQuery} from '../../store/registersApi';
 import {ChemicalDetail} from './detail/ChemicalDetail';
 import {ClientDetail, useClientQueries} from './detail/ClientDetail';
@@ -9,30 +12,39 @@ import {RegistrationDetail} from './detail/RegistrationDetail';
 import {TankDetail, useTankQueries} from './detail/TankDetail';
 import {useWorkerQueries, WorkerDetail} from './detail/WorkerDetail';
 import {PendingScreen} from './PendingScreen';
-import {useDeadlineIndex} from './useDeadlineIndex';
 
-function useDeadlineQueries() {
-  return {deadlineIndex: useDeadlineIndex()};
-}
-
-/** `Detail` receives `record` and the data of each query from `useQueries(id)`. */
+/**
+ * `Detail` receives `record`, its `deadlines` (most urgent first), and the data
+ * of each query from `useQueries(id)`.
+ */
 const DETAILS = {
   client: {Detail: ClientDetail, useQueries: useClientQueries},
   property: {Detail: PropertyDetail, useQueries: usePropertyQueries},
   tank: {Detail: TankDetail, useQueries: useTankQueries},
   worker: {Detail: WorkerDetail, useQueries: useWorkerQueries},
   equipment: {Detail: EquipmentDetail, useQueries: useEquipmentQueries},
-  chemical: {Detail: ChemicalDetail, useQueries: useDeadlineQueries},
-  registration: {Detail: RegistrationDetail, useQueries: useDeadlineQueries},
+  chemical: {Detail: ChemicalDetail},
+  registration: {Detail: RegistrationDetail},
 };
+
+function useNoQueries() {
+  return {};
+}
 
 function RecordDetail({type, id, deadlineType}) {
   const {t} = useText();
-  const {Detail, useQueries} = DETAILS[type];
+  const {Detail, useQueries = useNoQueries} = DETAILS[type];
   const record = useGetRecordQuery({type, id});
-  const query = combineQueries({record, ...useQueries(id)});
+  const deadlines = useListDeadlinesQuery(useToday());
+  const query = combineQueries({record, deadlines, ...useQueries(id)});
   if (query.data?.record) {
-    return <Detail {...query.data} deadlineType={deadlineType} />;
+    return (
+      <Detail
+        {...query.data}
+        deadlines={filterRecordDeadlines(deadlines.data, type, id)}
+        deadlineType={deadlineType}
+      />
+    );
   }
   return (
     <PendingScreen

@@ -2,8 +2,10 @@ import {EmptyState} from '../../components/EmptyState';
 import {Header} from '../../components/Header';
 import {QueryView} from '../../components/QueryView';
 import {Screen, ScrollBody} from '../../components/Screen';
+import {useToday} from '../../hooks/useToday';
 import {useText} from '../../languages/useText';
 import {combineQueries} from '../../store/combineQueries';
+import {useListDeadlinesQuery} from '../../store/deadlinesApi';
 import {
   useListPropertiesQuery,
   useListRecordsQuery,
@@ -11,7 +13,6 @@ import {
 import {RECORD_ICONS} from '../../theme/recordIcons';
 import {AddButton} from './AddButton';
 import {RecordList} from './list/RecordList';
-import {useDeadlineIndex} from './useDeadlineIndex';
 
 export function RecordListScreen({route}) {
   const {type} = route.params;
@@ -19,10 +20,10 @@ export function RecordListScreen({route}) {
   const isClientList = type === 'client';
   const records = useListRecordsQuery({type});
   const properties = useListPropertiesQuery(undefined, {skip: !isClientList});
-  const deadlineIndex = useDeadlineIndex(isClientList ? {} : null);
+  const deadlines = useListDeadlinesQuery(useToday());
   const query = combineQueries({
     records,
-    deadlineIndex,
+    deadlines,
     ...(isClientList && {properties}),
   });
 

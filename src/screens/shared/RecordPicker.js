@@ -20,8 +20,14 @@ const SUBTITLE_GETTERS = {
     ),
 };
 
+function matchesFields(record, fields = {}) {
+  return Object.entries(fields).every(
+    ([name, value]) => record[name] === value,
+  );
+}
+
 /** Properties come with their client, because property names repeat. */
-function useCandidatesQuery(type, where, skip = false) {
+function useCandidatesQuery(type, where, skip) {
   const isProperty = type === 'property';
   const records = useListRecordsQuery(
     {type, where},
@@ -34,7 +40,8 @@ function useCandidatesQuery(type, where, skip = false) {
 /**
  * Picks unarchived clients, properties, workers or chemicals whose fields equal
  * `where`. A record added from its "Add new" row starts with `where` and
- * `defaults`, and is selected, so the picker stays mounted while it is closed.
+ * `defaults`. It is selected if it still matches `where` when saved, so the
+ * picker stays mounted while it is closed.
  */
 export function RecordPicker({
   type,
@@ -47,7 +54,11 @@ export function RecordPicker({
   const text = useText();
   const {onSelect, onClose} = sheetProps;
   const query = useCandidatesQuery(type, where, !isOpen);
-  const addRecord = useAddRecord(onSelect);
+  const addRecord = useAddRecord((id, fields) => {
+    if (matchesFields(fields, where)) {
+      onSelect(id);
+    }
+  });
   const options = useMemo(
     () =>
       query.data
@@ -100,8 +111,12 @@ export function RecordField({
 }) {
   const {joinList} = useText();
   const [isOpen, setIsOpen] = useState(false);
-  const {data: records = []} = useCandidatesQuery(type, where);
   const selectedIds = isMultiple ? value : [value];
+  // A firm can have thousands of properties, so a single value is read alone.
+  const {currentData: records = []} = useListRecordsQuery(
+    {type, where: isMultiple ? where : {...where, id: value}},
+    {skip: !value},
+  );
   const toggleId = id =>
     onChange(
       value.includes(id) ? value.filter(each => each !== id) : [...value, id],

@@ -16,8 +16,8 @@ import {useTask} from '../../hooks/useTask';
 import {useText} from '../../languages/useText';
 import {selectEntitlement} from '../../store/entitlementSlice';
 import {SPACING} from '../../theme/metrics';
-import {LegalLinks} from './LegalLinks';
 import {PlanComparison} from './PlanComparison';
+import {PlanNotes} from './PlanNotes';
 import {ProductOptions} from './ProductOptions';
 import {StoreNotice} from './StoreNotice';
 
@@ -131,12 +131,7 @@ export function PaywallScreen({navigation, route}) {
           limits={getLimits(entitlement)}
           reachedType={limitType}
         />
-        <Notice
-          tone="accent"
-          title={t('subscription.alwaysFreeTitle')}
-          message={t('subscription.alwaysFree')}
-        />
-        <LegalLinks />
+        <PlanNotes />
       </ScrollBody>
     </Screen>
   );

@@ -8,7 +8,6 @@ import {Card, RowGroup} from '../../components/Card';
 import {FactGrid} from '../../components/FactGrid';
 import {Header} from '../../components/Header';
 import {ListRow} from '../../components/ListRow';
-import {Notice} from '../../components/Notice';
 import {Screen, ScrollBody} from '../../components/Screen';
 import {toDate} from '../../domain/dates';
 import {getPlan} from '../../domain/entitlement';
@@ -17,8 +16,8 @@ import {useTask} from '../../hooks/useTask';
 import {useText} from '../../languages/useText';
 import {selectEntitlement} from '../../store/entitlementSlice';
 import {useColors} from '../../theme/ThemeContext';
-import {LegalLinks} from './LegalLinks';
 import {LimitUsage} from './LimitUsage';
+import {PlanNotes} from './PlanNotes';
 import {StoreNotice} from './StoreNotice';
 
 function PlanCard({entitlement}) {
@@ -84,12 +83,7 @@ export function SubscriptionScreen({navigation}) {
           />
         </RowGroup>
         <StoreNotice task={task} />
-        <Notice
-          tone="accent"
-          title={t('subscription.alwaysFreeTitle')}
-          message={t('subscription.alwaysFree')}
-        />
-        <LegalLinks />
+        <PlanNotes />
       </ScrollBody>
     </Screen>
   );

@@ -13,10 +13,9 @@ export function createLimitService({database}) {
 
     getCounts: () => selectLimitedCounts(database),
 
-    async isAtLimit(type) {
-      const counts = await selectLimitedCounts(database);
-      return type in limits && counts[type] >= limits[type];
-    },
+    isAtLimit: async type =>
+      type in limits &&
+      (await selectLimitedCounts(database))[type] >= limits[type],
 
     /** Runs `work(transaction)`, and rolls it back if it raises a count past its limit. */
     runLimitedTransaction: work =>

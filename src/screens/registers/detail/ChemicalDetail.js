@@ -4,9 +4,8 @@ import {DueCard} from './DueCard';
 import {FactCard} from './FactCard';
 import {TaskButton} from './TaskButton';
 
-export function ChemicalDetail({record: chemical, deadlineIndex}) {
+export function ChemicalDetail({record: chemical, deadlines: [deadline]}) {
   const {t, formatDate} = useText();
-  const [deadline] = deadlineIndex.get(chemical.id) ?? [];
   return (
     <DetailLayout
       type="chemical"

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import Pencil from 'lucide-react-native/icons/pencil';
 import {StyleSheet, View} from 'react-native';
@@ -11,6 +10,7 @@ import {IconTile} from '../../../components/IconTile';
 import {Notice} from '../../../components/Notice';
 import {Screen} from '../../../components/Screen';
 import {SectionTitle} from '../../../components/SectionTitle';
+import {usePushScreen} from '../../../hooks/usePushScreen';
 import {useText} from '../../../languages/useText';
 import {SPACING} from '../../../theme/metrics';
 import {ParentRow} from './ParentRow';
@@ -48,7 +48,7 @@ export function DetailLayout({
   children,
 }) {
   const {t} = useText();
-  const navigation = useNavigation();
+  const pushScreen = usePushScreen();
   const {id, archivedAt} = record;
   const activeAction = hasArchivedParent ? null : action;
   const header = (
@@ -56,7 +56,7 @@ export function DetailLayout({
       <IconButton
         icon={Pencil}
         label={t('common.edit')}
-        onPress={() => navigation.push('RecordForm', {type, id})}
+        onPress={() => pushScreen('RecordForm', {type, id})}
       />
     </Header>
   );

@@ -2,7 +2,6 @@ import {shiftDays} from '../../../domain/dates';
 import {useText} from '../../../languages/useText';
 import {useListRecordsQuery} from '../../../store/registersApi';
 import {AddButton} from '../AddButton';
-import {useDeadlineIndex} from '../useDeadlineIndex';
 import {DetailLayout} from './DetailLayout';
 import {DueCard} from './DueCard';
 import {FactCard} from './FactCard';
@@ -14,14 +13,12 @@ export function useEquipmentQueries(equipmentId) {
       type: 'inspection',
       where: {equipmentId},
     }),
-    deadlineIndex: useDeadlineIndex(),
   };
 }
 
-export function EquipmentDetail({record, inspections, deadlineIndex}) {
+export function EquipmentDetail({record, inspections, deadlines: [deadline]}) {
   const {t, formatDate} = useText();
   const {id, serial, cycleDays} = record;
-  const [deadline] = deadlineIndex.get(id) ?? [];
   const inspectedOn = deadline?.dueOn && shiftDays(deadline.dueOn, -cycleDays);
   const list = useLogList('inspection', inspections, ({date, result}) => ({
     title: formatDate(date),

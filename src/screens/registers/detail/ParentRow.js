@@ -1,13 +1,14 @@
-import {useNavigation, useNavigationState} from '@react-navigation/native';
+import {useNavigationState} from '@react-navigation/native';
 import {RowGroup} from '../../../components/Card';
 import {ListRow} from '../../../components/ListRow';
+import {usePushScreen} from '../../../hooks/usePushScreen';
 import {useText} from '../../../languages/useText';
 import {RECORD_ICONS} from '../../../theme/recordIcons';
 
 /** Leads up to a property or client, unless Back already does. */
 export function ParentRow({type, id, name}) {
   const {t} = useText();
-  const navigation = useNavigation();
+  const pushScreen = usePushScreen();
   const isInStack = useNavigationState(state =>
     state.routes.some(route => route.params?.id === id),
   );
@@ -20,7 +21,7 @@ export function ParentRow({type, id, name}) {
         icon={RECORD_ICONS[type]}
         title={name}
         subtitle={t(`registers.parent.${type}`)}
-        onPress={() => navigation.push('RecordDetail', {type, id})}
+        onPress={() => pushScreen('RecordDetail', {type, id})}
       />
     </RowGroup>
   );

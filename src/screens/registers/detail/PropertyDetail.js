@@ -6,7 +6,6 @@ import {
 } from '../../../store/registersApi';
 import {LimitUsage} from '../../subscription/LimitUsage';
 import {AddButton} from '../AddButton';
-import {useDeadlineIndex} from '../useDeadlineIndex';
 import {DetailLayout} from './DetailLayout';
 import {FactCard} from './FactCard';
 import {useChildList} from './useChildList';
@@ -15,7 +14,6 @@ export function usePropertyQueries(id) {
   return {
     summaries: useListPropertiesQuery({id}),
     tanks: useListTanksQuery({propertyId: id}),
-    deadlineIndex: useDeadlineIndex(),
   };
 }
 
@@ -23,7 +21,7 @@ export function PropertyDetail({
   record: property,
   summaries: [summary],
   tanks,
-  deadlineIndex,
+  deadlines,
 }) {
   const {t} = useText();
   const {id, location, accessNotes, contaminationRisk} = property;
@@ -38,7 +36,7 @@ export function PropertyDetail({
         name: summary?.clientName,
       }}
       hasArchivedParent={summary?.hasArchivedParent}
-      list={useChildList('tank', tanks, deadlineIndex)}
+      list={useChildList('tank', tanks, deadlines)}
       action={
         <>
           <LimitUsage type="tank" />

@@ -5,10 +5,9 @@ import {DueCard} from './DueCard';
 import {FactCard} from './FactCard';
 import {TaskButton} from './TaskButton';
 
-export function RegistrationDetail({record, deadlineIndex}) {
+export function RegistrationDetail({record, deadlines: [deadline]}) {
   const {t, formatDate} = useText();
-  const {id, number, registeredOn, expiresOn, archivedAt} = record;
-  const [deadline] = deadlineIndex.get(id) ?? [];
+  const {number, registeredOn, expiresOn, archivedAt} = record;
   return (
     <DetailLayout
       type="registration"

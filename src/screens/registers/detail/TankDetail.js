@@ -13,7 +13,6 @@ import {SEVERITY_TONES} from '../../../theme/palettes';
 import {StartJobAction} from '../../jobs/StartJobAction';
 import {JobRow} from '../../shared/JobRow';
 import {formatCapacity} from '../rowTexts';
-import {useDeadlineIndex} from '../useDeadlineIndex';
 import {DetailLayout} from './DetailLayout';
 import {DueCard} from './DueCard';
 import {FactCard} from './FactCard';
@@ -23,7 +22,6 @@ export function useTankQueries(id) {
     summaries: useListTanksQuery({id}),
     jobs: useListTankJobsQuery(id),
     defects: useListLastDefectsQuery({tankId: id}),
-    deadlineIndex: useDeadlineIndex(),
   };
 }
 
@@ -56,10 +54,9 @@ export function TankDetail({
   summaries: [summary],
   jobs,
   defects,
-  deadlineIndex,
+  deadlines: [deadline],
 }) {
   const {t, formatDate, formatTank, joinDetails} = useText();
-  const [deadline] = deadlineIndex.get(tank.id) ?? [];
   const cleanedOn = summary?.latestCleanedOn;
   const cleanedText = cleanedOn && formatDate(cleanedOn);
 

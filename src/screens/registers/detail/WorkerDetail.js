@@ -7,7 +7,6 @@ import {useToday} from '../../../hooks/useToday';
 import {useText} from '../../../languages/useText';
 import {useListRecordsQuery} from '../../../store/registersApi';
 import {AddButton} from '../AddButton';
-import {useDeadlineIndex} from '../useDeadlineIndex';
 import {DetailLayout} from './DetailLayout';
 import {DueCard} from './DueCard';
 import {TaskButton} from './TaskButton';
@@ -17,7 +16,6 @@ import {WORKER_TASKS, WorkerTaskRows} from './WorkerTaskRows';
 export function useWorkerQueries(workerId) {
   return {
     trainings: useListRecordsQuery({type: 'training', where: {workerId}}),
-    deadlineIndex: useDeadlineIndex(),
   };
 }
 
@@ -45,17 +43,15 @@ function TrainingCard({deadline}) {
 export function WorkerDetail({
   record: worker,
   trainings,
-  deadlineIndex,
+  deadlines,
   deadlineType,
 }) {
   const {t, formatDate, joinDetails} = useText();
   const today = useToday();
-  const deadlines = deadlineIndex.get(worker.id) ?? [];
   const training = deadlines.find(each => each.deadlineType === 'training');
-  const pendingDeadlines = deadlines.filter(each => each.urgency !== 'later');
   const nextDeadline =
-    pendingDeadlines.find(each => each.deadlineType === deadlineType) ??
-    pendingDeadlines[0];
+    deadlines.find(each => each.deadlineType === deadlineType) ??
+    deadlines.find(each => each.urgency !== 'later');
   const task = WORKER_TASKS[nextDeadline?.deadlineType];
 
   const list = useLogList('training', trainings, entry => {

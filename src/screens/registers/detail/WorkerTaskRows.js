@@ -1,6 +1,6 @@
-import {useNavigation} from '@react-navigation/native';
 import {RowGroup} from '../../../components/Card';
 import {ListRow} from '../../../components/ListRow';
+import {usePushScreen} from '../../../hooks/usePushScreen';
 import {useToday} from '../../../hooks/useToday';
 import {useText} from '../../../languages/useText';
 import {DEADLINE_ICONS} from '../../../theme/deadlineIcons';
@@ -16,7 +16,7 @@ export const WORKER_TASKS = {
 export function WorkerTaskRows({worker, deadlines}) {
   const text = useText();
   const {t, formatDate} = text;
-  const navigation = useNavigation();
+  const pushScreen = usePushScreen();
   const today = useToday();
   const {id, certificateNo, certificateExpiry, lastStoolTestOn} = worker;
 
@@ -30,9 +30,7 @@ export function WorkerTaskRows({worker, deadlines}) {
         title={t(`registers.workerDeadlines.${deadlineType}`)}
         subtitle={subtitle || t('common.notSet')}
         badge={deadline && getDueBadge(deadline, today, text)}
-        onPress={() =>
-          navigation.push('RecordForm', {type: 'worker', id, task})
-        }
+        onPress={() => pushScreen('RecordForm', {type: 'worker', id, task})}
       />
     );
   }

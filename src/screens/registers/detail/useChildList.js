@@ -1,3 +1,4 @@
+import {indexDeadlines} from '../../../domain/recordDeadlines';
 import {useToday} from '../../../hooks/useToday';
 import {useText} from '../../../languages/useText';
 import {RECORD_ICONS} from '../../../theme/recordIcons';
@@ -5,9 +6,10 @@ import {splitByArchive} from '../list/listSections';
 import {RecordRow} from '../RecordRow';
 
 /** Returns the `list` of `DetailLayout` for a client's properties or a property's tanks. */
-export function useChildList(type, records, deadlineIndex) {
+export function useChildList(type, records, deadlines) {
   const {t} = useText();
   const today = useToday();
+  const deadlineIndex = indexDeadlines(deadlines, [type]);
   return {
     sections: splitByArchive(records, t(`registers.title.${type}`), t),
     renderRow: record => (

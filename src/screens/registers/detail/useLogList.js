@@ -1,5 +1,5 @@
-import {useNavigation} from '@react-navigation/native';
 import {ListRow} from '../../../components/ListRow';
+import {usePushScreen} from '../../../hooks/usePushScreen';
 import {useText} from '../../../languages/useText';
 import {RECORD_ICONS} from '../../../theme/recordIcons';
 
@@ -9,7 +9,7 @@ import {RECORD_ICONS} from '../../../theme/recordIcons';
  */
 export function useLogList(type, entries, getRowProps) {
   const {t} = useText();
-  const navigation = useNavigation();
+  const pushScreen = usePushScreen();
   const newestFirst = [...entries]
     .reverse()
     .sort((a, b) => b.date.localeCompare(a.date));
@@ -18,7 +18,7 @@ export function useLogList(type, entries, getRowProps) {
     renderRow: entry => (
       <ListRow
         icon={RECORD_ICONS[type]}
-        onPress={() => navigation.push('RecordForm', {type, id: entry.id})}
+        onPress={() => pushScreen('RecordForm', {type, id: entry.id})}
         {...getRowProps(entry)}
       />
     ),

@@ -34,10 +34,10 @@ export function TaskForm({type, task, record}) {
   };
 
   async function saveTask(fields) {
-    const {data: createdId, error} = await operations[operation](fields);
+    const {data: created, error} = await operations[operation](fields);
     if (!error) {
       state.closeForm(() =>
-        navigation.popTo('RecordDetail', {type, id: createdId ?? id}),
+        navigation.popTo('RecordDetail', {type, id: created?.id ?? id}),
       );
     }
   }

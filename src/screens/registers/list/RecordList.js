@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {EmptyState} from '../../../components/EmptyState';
 import {GroupedList} from '../../../components/GroupedList';
 import {SearchField} from '../../../components/SearchField';
+import {indexDeadlines} from '../../../domain/recordDeadlines';
 import {useToday} from '../../../hooks/useToday';
 import {useText} from '../../../languages/useText';
 import {SPACING} from '../../../theme/metrics';
@@ -12,7 +13,7 @@ import {RecordRow} from '../RecordRow';
 import {createListSections, prepareEntries} from './listSections';
 
 /** The searchable rows of a register. `properties` is given for the clients only. */
-export function RecordList({type, records, properties, deadlineIndex}) {
+export function RecordList({type, records, properties, deadlines}) {
   const {t} = useText();
   const today = useToday();
   const [typedText, setTypedText] = useState('');
@@ -20,6 +21,10 @@ export function RecordList({type, records, properties, deadlineIndex}) {
   const entries = useMemo(
     () => prepareEntries(type, records, properties),
     [type, records, properties],
+  );
+  const deadlineIndex = useMemo(
+    () => indexDeadlines(deadlines, properties ? [type, 'property'] : [type]),
+    [deadlines, properties, type],
   );
   const sections = useMemo(
     () =>
