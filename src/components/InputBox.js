@@ -1,7 +1,12 @@
-import {useState} from 'react';
+import {useContext, useState} from 'react';
 import {TextInput, View} from 'react-native';
+import {useText} from '../languages/useText';
 import {RADII, SPACING, TARGET_SIZE, TYPOGRAPHY} from '../theme/metrics';
-import {createStylesHook, useColors} from '../theme/ThemeContext';
+import {
+  ColorSchemeContext,
+  createStylesHook,
+  useColors,
+} from '../theme/ThemeContext';
 
 /** A bordered text input with elements before and after it. */
 export function InputBox({
@@ -13,6 +18,8 @@ export function InputBox({
   style,
   ...inputProps
 }) {
+  const {t} = useText();
+  const colorScheme = useContext(ColorSchemeContext);
   const styles = useStyles();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
@@ -28,6 +35,9 @@ export function InputBox({
         placeholderTextColor={colors.textMuted}
         selectionColor={colors.accent}
         maxFontSizeMultiplier={1.6}
+        keyboardAppearance={colorScheme}
+        // iOS adds this button to the number pads, which have no return key.
+        inputAccessoryViewButtonLabel={t('common.done')}
         onFocus={event => {
           setIsFocused(true);
           onFocus?.(event);
