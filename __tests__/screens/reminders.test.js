@@ -149,8 +149,8 @@ test('Settings lists what is scheduled', async () => {
 
   await openReminderSettings();
 
-  expect(await screen.findByText('20 Jan 2027 09:00')).toBeOnTheScreen();
-  expect(screen.getByText('12 Feb 2027 09:00')).toBeOnTheScreen();
+  expect(await screen.findByText('20 Jan 2027, 09:00')).toBeOnTheScreen();
+  expect(screen.getByText('12 Feb 2027, 09:00')).toBeOnTheScreen();
 });
 
 test('edited stages replace the scheduled reminders', async () => {

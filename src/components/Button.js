@@ -2,6 +2,7 @@ import {ActivityIndicator, Pressable, StyleSheet} from 'react-native';
 import {LARGE_TARGET_SIZE, RADII, SPACING, TARGET_SIZE} from '../theme/metrics';
 import {useColors} from '../theme/ThemeContext';
 import {AppText} from './AppText';
+import {useIsTapBlocked} from './DoubleTapGuard';
 
 const VARIANTS = {
   primary: {fill: 'accent', content: 'onAccent', minHeight: LARGE_TARGET_SIZE},
@@ -28,6 +29,7 @@ export function Button({
   style,
 }) {
   const colors = useColors();
+  const isTapBlocked = useIsTapBlocked();
   const {fill, border, content, minHeight = TARGET_SIZE} = VARIANTS[variant];
   const contentColor = colors[content];
   return (
@@ -35,7 +37,7 @@ export function Button({
       role="button"
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
-      disabled={isDisabled || isBusy}
+      disabled={isDisabled || isBusy || isTapBlocked}
       onPress={() => onPress()}
       style={({pressed}) => [
         styles.button,

@@ -2,6 +2,7 @@ import {Pressable, View} from 'react-native';
 import {RADII, SPACING, TARGET_SIZE} from '../theme/metrics';
 import {createStylesHook, useColors, useTone} from '../theme/ThemeContext';
 import {AppText} from './AppText';
+import {useIsTapBlocked} from './DoubleTapGuard';
 
 /** One of several values. It shows `icon` in place of an absent `label`. */
 export function ChoiceButton({
@@ -17,13 +18,18 @@ export function ChoiceButton({
 }) {
   const styles = useStyles();
   const colors = useColors();
-  const {color, backgroundColor} = useTone(tone);
+  const isTapBlocked = useIsTapBlocked();
+  // A selection in grey would look disabled.
+  const {color, backgroundColor} = useTone(
+    tone === 'neutral' ? 'accent' : tone,
+  );
   const contentColor = isSelected ? color : colors.text;
   return (
     <Pressable
       role={role}
       aria-label={accessibilityLabel}
       aria-checked={role === 'button' ? undefined : isSelected}
+      disabled={isTapBlocked}
       onPress={() => onPress()}
       style={({pressed}) => [
         styles.button,

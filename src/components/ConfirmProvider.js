@@ -11,6 +11,7 @@ import {RADII, SPACING} from '../theme/metrics';
 import {createStylesHook} from '../theme/ThemeContext';
 import {AppText} from './AppText';
 import {Button} from './Button';
+import {DoubleTapGuard} from './DoubleTapGuard';
 
 const ConfirmContext = createContext(null);
 
@@ -97,7 +98,11 @@ export function ConfirmProvider({children}) {
         style={styles.content}>
         {children}
       </View>
-      {dialog && <ConfirmDialog {...dialog} />}
+      {dialog && (
+        <DoubleTapGuard>
+          <ConfirmDialog {...dialog} />
+        </DoubleTapGuard>
+      )}
     </ConfirmContext>
   );
 }

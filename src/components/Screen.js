@@ -1,7 +1,9 @@
+import {useImperativeHandle, useRef} from 'react';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SPACING} from '../theme/metrics';
 import {createStylesHook} from '../theme/ThemeContext';
+import {useKeyboardScroll} from './useKeyboardScroll';
 
 /**
  * The frame of every screen. `footer` is docked above the keyboard and the home
@@ -31,12 +33,17 @@ export function Screen({header, footer, isTab = false, children}) {
 }
 
 /** A scrolling column of cards, with the gutter and the gap between them. */
-export function ScrollBody({style, ...scrollProps}) {
+export function ScrollBody({ref, style, ...scrollProps}) {
   const styles = useStyles();
+  const scrollRef = useRef(null);
+  const keyboardScrollProps = useKeyboardScroll(scrollRef);
+  useImperativeHandle(ref, () => scrollRef.current);
   return (
     <ScrollView
+      ref={scrollRef}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, style]}
+      {...keyboardScrollProps}
       {...scrollProps}
     />
   );

@@ -74,12 +74,17 @@ export async function selectVisitJobs(database, jobId) {
   return TANK_KINDS.flatMap(kind => jobs.filter(job => job.tankKind === kind));
 }
 
-/** Returns the id of the job last worked on, else of the first draft that is due by `today`. */
+/**
+ * Returns the id of the most recent open job. A draft counts from the start of its
+ * work date, so today's draft precedes a job left open earlier. Corrections come last.
+ */
 export async function selectCurrentJobId(database, today) {
   const job = await database.selectOne(
     `SELECT id FROM jobs
     WHERE status IN ('draft', 'in_progress') AND (status = 'in_progress' OR work_date <= ?)
-    ORDER BY status = 'in_progress' DESC, updated_at DESC, rowid LIMIT 1`,
+    ORDER BY revision > 0,
+       CASE status WHEN 'draft' THEN work_date ELSE updated_at END DESC,
+       updated_at DESC, rowid LIMIT 1`,
     [today],
   );
   return job?.id ?? null;

@@ -27,12 +27,16 @@ export const DEFECT_CONDITIONS = [
   'malfunction',
 ];
 
-/** Adds `phrase` to `text` as a line of its own. */
+/** Adds `phrase` to `text` as a line of its own, unless `text` has that line. */
 export function appendLine(text, phrase) {
-  return [text.trimEnd(), phrase].filter(Boolean).join('\n');
+  return text.split('\n').includes(phrase)
+    ? text
+    : [text.trimEnd(), phrase].filter(Boolean).join('\n');
 }
 
-/** Adds `phrase` to the last line of `text`. */
+/** Adds `phrase` to the last line of `text`, unless that line already ends with it. */
 export function appendWord(text, phrase) {
-  return [text.trimEnd(), phrase].filter(Boolean).join(' ');
+  return text.endsWith(` ${phrase}`)
+    ? text
+    : [text.trimEnd(), phrase].filter(Boolean).join(' ');
 }

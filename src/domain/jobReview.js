@@ -9,9 +9,16 @@ import {hasUnresolvedLowOxygen} from './oxygen';
 import {listMissingSteps} from './steps';
 import {listAbnormalFields, listBlankWaterFields} from './waterReadings';
 
-/** In display order. The first three need a confirmation before completion. */
-export const FINDING_GROUPS = ['photo', 'failed', 'invalid', 'blank', 'note'];
-const CONFIRMED_GROUPS = FINDING_GROUPS.slice(0, 3);
+/** In display order. The first four need a confirmation before completion. */
+export const FINDING_GROUPS = [
+  'photo',
+  'timer',
+  'failed',
+  'invalid',
+  'blank',
+  'note',
+];
+const CONFIRMED_GROUPS = FINDING_GROUPS.slice(0, 4);
 
 /** Turns `[isFound, group, type]` checks into findings that share `details`. */
 function collectFindings(details, checks) {
@@ -54,7 +61,7 @@ function reviewChemicalUse(use, {workDate}) {
   return collectFindings({segment: 'chemicals', owner: use.id, use, fields}, [
     [isBelowStandard(use), 'failed', 'below_standard'],
     [isLotExpired(use, workDate), 'failed', 'expired_lot'],
-    [use.timerStartedAt, 'failed', 'running_timer'],
+    [use.timerStartedAt, 'timer', 'running_timer'],
     [fields.length > 0, 'blank', 'blank_chemical'],
   ]);
 }

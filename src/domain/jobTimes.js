@@ -38,6 +38,30 @@ export function isNowProposedAsEnd(job, today) {
   return job.endAt === null && job.revision === 0 && job.workDate === today;
 }
 
+/** True when completing a started job `today` would leave its start or end blank. */
+export function hasBlankTime(job, today) {
+  return (
+    job.status !== 'draft' &&
+    job.workDate <= today &&
+    !(job.startAt && (job.endAt || isNowProposedAsEnd(job, today)))
+  );
+}
+
+/**
+ * A blank start becomes `now` at the first entry on the work date. An earlier entry,
+ * such as the outage notice, does not start the work.
+ */
+export function getStartAtEntry(job, now) {
+  const startAt = toTimestamp(now);
+  const isFirstEntry =
+    job.status === 'draft' || getDatePart(job.updatedAt) < job.workDate;
+  const isStartingNow =
+    isFirstEntry &&
+    job.workDate === toDate(now) &&
+    !isEndBeforeStart({startAt, endAt: job.endAt});
+  return job.startAt ?? (isStartingNow ? startAt : null);
+}
+
 export function getEndAtCompletion(job, now) {
   return isNowProposedAsEnd(job, toDate(now)) ? toTimestamp(now) : job.endAt;
 }

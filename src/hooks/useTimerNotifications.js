@@ -8,7 +8,7 @@ import {useAppStateChange} from './useAppStateChange';
 
 /** Keeps a notification pending for each running disinfection timer. */
 export function useTimerNotifications() {
-  const {t, language, formatTank, joinDetails} = useText();
+  const {t, language, formatJobTank, joinDetails} = useText();
   const {timers} = useServices();
   const {data: runningTimers} = useListRunningTimersQuery();
 
@@ -17,10 +17,7 @@ export function useTimerNotifications() {
       stage: t(`terms.stage.${timer.stage}`),
       minutes: STANDARD_STANDING_MIN,
     }),
-    body: joinDetails(
-      timer.propertyName,
-      formatTank({kind: timer.tankKind, name: timer.tankName}),
-    ),
+    body: joinDetails(timer.propertyName, formatJobTank(timer)),
     channel: {id: 'timers', name: t('jobs.timer.channelName')},
   });
 

@@ -8,11 +8,17 @@ const BYTE_UNITS = ['KB', 'MB', 'GB'];
 
 /** Returns the functions that turn values into text in `language`. */
 export function createFormats(t, language) {
-  /** `style` is `'full'`, `'short'`, `'weekday'` or `'month'`. */
+  /** `style` is `'full'`, `'compact'`, `'short'`, `'weekday'` or `'month'`. */
   function formatDate(date, style = 'full') {
     return format(parseDate(date), t(`dateFormats.${style}`), {
       locale: DATE_LOCALES[language],
     });
+  }
+
+  function formatTank({kind, name}) {
+    const kindLabel = t(`terms.tankKind.${kind}`);
+    const hasKindInName = name?.toLowerCase().includes(kindLabel.toLowerCase());
+    return hasKindInName ? name : [kindLabel, name].filter(Boolean).join(' ');
   }
 
   return {
@@ -27,7 +33,10 @@ export function createFormats(t, language) {
 
     formatTimestamp: timestamp =>
       timestamp
-        ? `${formatDate(getDatePart(timestamp))} ${getTimePart(timestamp)}`
+        ? t('common.dateTime', {
+            date: formatDate(getDatePart(timestamp)),
+            time: getTimePart(timestamp),
+          })
         : t('terms.timeUnknown'),
 
     formatTimeLeft(dueOn, today) {
@@ -40,13 +49,11 @@ export function createFormats(t, language) {
         : t('common.daysLate', {count: -count});
     },
 
-    formatTank({kind, name}) {
-      const kindLabel = t(`terms.tankKind.${kind}`);
-      const hasKindInName = name
-        ?.toLowerCase()
-        .includes(kindLabel.toLowerCase());
-      return hasKindInName ? name : [kindLabel, name].filter(Boolean).join(' ');
-    },
+    formatTank,
+
+    /** Takes a row that names its tank, such as a job summary. */
+    formatJobTank: ({tankKind, tankName}) =>
+      formatTank({kind: tankKind, name: tankName}),
 
     formatByteCount(byteCount) {
       const index = BYTE_UNITS.findLastIndex(

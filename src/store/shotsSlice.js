@@ -1,7 +1,14 @@
-import {createSlice} from '@reduxjs/toolkit';
+import {createSlice, isAnyOf} from '@reduxjs/toolkit';
 import {photosApi} from './photosApi';
 
 const {captureStepPhoto, importLibraryPhotos, getJob} = photosApi.endpoints;
+
+function matchSave(matcherName) {
+  return isAnyOf(
+    captureStepPhoto[matcherName],
+    importLibraryPhotos[matcherName],
+  );
+}
 
 function setShotStatus(status) {
   return (shots, {meta}) =>
@@ -16,9 +23,9 @@ function omitFailures(shots, {jobId, step}) {
 }
 
 /**
- * The shutter presses that a loaded job does not reflect: `{id, jobId, step,
- * status}`. They outlive the camera screen. A `'saving'` shot becomes `'saved'`
- * until its job reloads, or `'failed'` until it is dismissed or retaken.
+ * The shutter presses and library picks that a loaded job does not reflect: `{id,
+ * jobId, step, status}`. They outlive the camera screen. A `'saving'` shot becomes
+ * `'saved'` until its job reloads, or `'failed'` until it is dismissed or retaken.
  */
 export const shotsSlice = createSlice({
   name: 'shots',
@@ -29,16 +36,13 @@ export const shotsSlice = createSlice({
   },
   extraReducers: builder =>
     builder
-      .addMatcher(captureStepPhoto.matchPending, (shots, {meta}) => {
+      .addMatcher(matchSave('matchPending'), (shots, {meta}) => {
         const {jobId, step} = meta.arg.originalArgs;
         const shot = {id: meta.requestId, jobId, step, status: 'saving'};
         return [...omitFailures(shots, shot), shot];
       })
-      .addMatcher(captureStepPhoto.matchFulfilled, setShotStatus('saved'))
-      .addMatcher(captureStepPhoto.matchRejected, setShotStatus('failed'))
-      .addMatcher(importLibraryPhotos.matchFulfilled, (shots, {meta}) =>
-        omitFailures(shots, meta.arg.originalArgs),
-      )
+      .addMatcher(matchSave('matchFulfilled'), setShotStatus('saved'))
+      .addMatcher(matchSave('matchRejected'), setShotStatus('failed'))
       .addMatcher(getJob.matchFulfilled, (shots, {meta}) =>
         shots.filter(
           shot =>

@@ -301,7 +301,7 @@ describe('Finish', () => {
     await pressControl('Ended at 02:00 the next day');
 
     expect(
-      await screen.findByRole('button', {name: 'End, 11 Jan 02:00'}),
+      await screen.findByRole('button', {name: 'End, 11 Jan, 02:00'}),
     ).toBeOnTheScreen();
   });
 

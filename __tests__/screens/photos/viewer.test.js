@@ -3,6 +3,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {writeLibraryImage} from '../../support/photos';
 import {
   findButton,
+  holdCalls,
   openJobSegment,
   pressShutter,
   readStoredJob,
@@ -76,6 +77,23 @@ test('several library photos return to Steps without the editor', async () => {
   expect(await findButton('Step 6: Rewash, 3 photos')).toBeOnTheScreen();
 });
 
+test('a job cannot be completed while library photos are being saved', async () => {
+  const app = await renderPhotoJob();
+  await queueLibraryPhoto(app, 2);
+  const releaseCalls = holdCalls(app.adapters.fileSystem, 'readFileHead');
+  await openTile('Step 6: Rewash, Missing');
+  await pressControl('Choose from library');
+  await pressControl('Close');
+
+  await pressControl('Finish', 'tab');
+
+  expect(
+    await screen.findByRole('button', {name: 'Complete job', busy: true}),
+  ).toBeDisabled();
+  releaseCalls();
+  await screen.findByRole('button', {name: 'Complete job', busy: false});
+});
+
 test('a picker error is shown', async () => {
   const {adapters} = await renderPhotoJob();
   jest
@@ -134,6 +152,16 @@ describe('the editor', () => {
     await pressControl('Reset');
 
     expect(await findButton('Use as it is')).toBeOnTheScreen();
+  });
+
+  test('asks before Back discards an edit', async () => {
+    await openEditor();
+    await pressControl('Rotate');
+
+    await pressControl('Back');
+    await pressControl('Keep editing');
+
+    expect(await findButton('Save')).toBeOnTheScreen();
   });
 
   test('stays open with its edit when storage is full', async () => {

@@ -2,6 +2,7 @@ import {toDate} from '../../../src/domain/dates';
 import {SAFETY_ITEMS} from '../../../src/domain/enums';
 
 const MINUTE_MS = 60000;
+const STORAGE_FAULTS = {loading: 'stalled', error: 'failing'};
 
 const pressControl = (page, role, name) =>
   page.getByRole(role, {name}).first().click();
@@ -10,15 +11,18 @@ async function openJobs({page, t}) {
   await pressControl(page, 'tab', t('tabs.Jobs'));
 }
 
+function findJobRow({page, t}, status) {
+  return page
+    .getByLabel(t('jobs.list.label'))
+    .getByRole('button', {name: t(`terms.jobStatus.${status}`)})
+    .first();
+}
+
 /** Opens the newest job with `status` at `segment`. */
 async function openWorkspace(session, segment, status = 'in_progress') {
   const {page, t} = session;
   await openJobs(session);
-  await page
-    .getByLabel(t('jobs.list.label'))
-    .getByRole('button', {name: t(`terms.jobStatus.${status}`)})
-    .first()
-    .click();
+  await findJobRow(session, status).click();
   await pressControl(page, 'tab', t(`jobs.segment.${segment}`));
 }
 
@@ -116,12 +120,32 @@ export const scenes = [
   },
   {name: 'jobs-list-empty', options: {data: 'fresh'}, openScene: openJobs},
   {
-    name: 'jobs-list-error',
+    name: 'jobs-list-no-matches',
     async openScene(session) {
-      await session.setControls({storageFault: 'failing'});
       await openJobs(session);
+      await session.page.getByRole('searchbox').fill('xyz');
     },
   },
+  {name: 'jobs-list-long', options: {data: 'longNames'}, openScene: openJobs},
+  ...Object.entries(STORAGE_FAULTS).flatMap(([state, storageFault]) => [
+    {
+      name: `jobs-list-${state}`,
+      async openScene(session) {
+        await session.setControls({storageFault});
+        await openJobs(session);
+      },
+    },
+    {
+      name: `jobs-workspace-${state}`,
+      async openScene(session) {
+        await openJobs(session);
+        const row = findJobRow(session, 'completed');
+        await row.waitFor();
+        await session.setControls({storageFault});
+        await row.click();
+      },
+    },
+  ]),
   {
     name: 'jobs-new-blank',
     options: {data: 'fresh'},
@@ -191,7 +215,7 @@ export const scenes = [
   createScene('inspection-defect', 'inspection', {
     async performAction(session) {
       await createButtonAction('jobs.defects.carryOver')(session);
-      await createButtonAction('jobs.defects.add')(session);
+      await createButtonAction('terms.severity.monitor')(session);
       await session.page
         .getByRole('button', {name: session.t('jobs.defects.remove')})
         .scrollIntoViewIfNeeded();
@@ -199,6 +223,15 @@ export const scenes = [
   }),
   createScene('inspection-completed', 'inspection', {status: 'completed'}),
   createScene('finish', 'finish', {prepareData: prepareProblems}),
+  createScene('finish-correction', 'finish', {
+    status: 'completed',
+    data: 'longNames',
+    async performAction(session) {
+      await createButtonAction('jobs.completed.correct')(session);
+      await createButtonAction('jobs.completed.reopen')(session);
+      await session.page.getByText(session.t('jobs.correcting')).waitFor();
+    },
+  }),
   createScene('finish-details', 'finish', {
     data: 'longNames',
     performAction: ({page, t}) =>

@@ -19,6 +19,7 @@ export default {
     clearField: 'Clear {{label}}',
     loadFailed: 'This could not be loaded',
     noMatches: 'Nothing matches “{{query}}”.',
+    dateTime: '{{date}}, {{time}}',
     separator: ' · ',
     listSeparator: ', ',
     discardTitle: 'Discard your changes?',
@@ -56,6 +57,7 @@ export default {
     camera: 'Take the next photo',
   },
   dateFormats: {
+    compact: 'd MMM yyyy',
     full: 'd MMM yyyy',
     short: 'd MMM',
     weekday: 'EEEE d MMMM',

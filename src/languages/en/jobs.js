@@ -43,6 +43,7 @@ export default {
     },
     next: {
       steps: 'Next: Steps',
+      chemicals: 'Next: Chemicals',
       water: 'Next: Water quality',
       inspection: 'Next: Inspection',
       finish: 'Next: Finish',
@@ -67,10 +68,13 @@ export default {
       hint: 'Tap one to fix it before you leave the site.',
       readyTitle: 'Everything is recorded',
       readyHint: 'Check the times and the crew, then complete the job.',
+      blankTimes:
+        'The start or end time is blank, and prints as a blank. Set it at the end of this page.',
       correctionNotice:
         'Completing this job again keeps report number {{reportNumber}} and prints revision {{revision}}.',
       group: {
         photo: 'Missing photos',
+        timer: 'Running timers',
         failed: 'Failed checks',
         invalid: 'Typed but not saved',
         blank: 'Blank fields',
@@ -81,6 +85,10 @@ export default {
       confirm: {
         photo_one: '{{count}} step has no photo, and prints as “no photo”.',
         photo_other: '{{count}} steps have no photo, and print as “no photo”.',
+        timer_one:
+          '{{count}} timer is still running, and its time is not recorded.',
+        timer_other:
+          '{{count}} timers are still running, and their times are not recorded.',
         failed_one: '{{count}} check has failed, and prints as recorded.',
         failed_other: '{{count}} checks have failed, and print as recorded.',
         invalid_one: '{{count}} typed entry is invalid, and is not printed.',
@@ -97,7 +105,7 @@ export default {
       printsNoPhoto: 'Prints as “no photo”',
       photoOnOtherDate: 'Photo taken {{time}}, outside the work date',
       expiredLot: 'Lot expired on {{date}}',
-      runningTimer: 'The timer is still running',
+      runningTimer: 'Stop the timer to record its time',
       noChlorineType: 'Free or combined chlorine is not chosen',
       invalid: '{{label}}: “{{text}}”',
     },

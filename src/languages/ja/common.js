@@ -19,6 +19,7 @@ export default {
     clearField: '{{label}}をクリア',
     loadFailed: '読み込めませんでした',
     noMatches: '「{{query}}」に一致するものはありません。',
+    dateTime: '{{date}} {{time}}',
     separator: '・',
     listSeparator: '、',
     discardTitle: '変更を破棄しますか？',
@@ -52,6 +53,7 @@ export default {
     camera: '次の写真を撮影',
   },
   dateFormats: {
+    compact: 'yyyy/M/d',
     full: 'yyyy年M月d日',
     short: 'M月d日',
     weekday: 'M月d日（E）',

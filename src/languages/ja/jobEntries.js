@@ -18,7 +18,7 @@ export default {
     },
     safety: {
       accessNotes: '現場メモ',
-      beforeEntry: '入槽前の確認・{{ticked}} / {{total}}',
+      beforeEntry: '入槽前の確認（{{ticked}} / {{total}}）',
     },
     oxygen: {
       title: '酸素濃度',
@@ -50,7 +50,7 @@ export default {
         '標準（{{dose}}）を下回っています。入力のとおり保存しました。',
       lotExpired:
         'このロットは作業日の時点で使用期限（{{date}}）を過ぎています。',
-      addOther: 'その他の使用を追加',
+      addOther: 'その他の薬品使用を追加',
       addOtherSubtitle: '長靴・器具の消毒など',
       remove: 'この使用記録を削除',
       removeTitle: 'この薬品の使用記録を削除しますか？',
@@ -58,7 +58,10 @@ export default {
     timer: {
       start: 'タイマーを開始',
       stop: '停止して記録',
-      cancel: 'タイマーを取り消す',
+      cancel: 'タイマーを破棄',
+      cancelTitle: 'タイマーを破棄しますか？',
+      cancelMessage: '経過時間は記録されません。',
+      keepRunning: '計測を続ける',
       startedAt: '{{time}} 開始',
       alarmAt: '{{time}} に通知',
       reached: '{{minutes}}分経過しました',
@@ -72,7 +75,7 @@ export default {
       title: '希釈計算',
       subtitle: '必要な原液の量を計算します',
       targetMgL: '目標濃度',
-      volumeL: '作る消毒液の量',
+      volumeL: '消毒液の量',
       stockPct: '原液の濃度',
       result: '必要な原液量',
       formula:
@@ -85,7 +88,7 @@ export default {
       useType: {free: '遊離に変更', combined: '結合に変更'},
       abnormal: '異常あり：{{fields}}',
       risk: '汚染のおそれ',
-      riskHint: 'この物件の残留塩素を、厳しい基準値で判定します',
+      riskHint: '残留塩素を厳しい基準値で判定します',
       markNotApplicable: 'この物件では該当なし',
       markApplicable: 'この採水箇所を記録する',
       notApplicableHint:
@@ -94,7 +97,7 @@ export default {
       reuse: 'この測定値を使う',
     },
     inspection: {
-      notesPlaceholder: '入力するか、異常がなかった項目をタップ',
+      notesPlaceholder: '入力、または異常のない項目をタップ',
       pointInOrder: '{{point}}：異常なし',
     },
     inspectionPoint: {
@@ -124,7 +127,7 @@ export default {
       none: '不良箇所の記録はありません。',
       add: '不良箇所を追加',
       addHint: '緊急度を選んでください。',
-      placeholder: '入力するか、部位と状態をタップ',
+      placeholder: '入力、または部位と状態をタップ',
       severity: '緊急度',
       noDescription: '内容が未入力です',
       remove: 'この不良箇所を削除',

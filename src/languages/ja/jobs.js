@@ -19,8 +19,7 @@ export default {
       title: '新規作業',
       tank: '貯水槽',
       otherTanks: '同日に作業する貯水槽',
-      otherTanksHint:
-        '作業は貯水槽ごとに作成され、報告書は1冊にまとめられます。',
+      otherTanksHint: '記録は貯水槽ごと、報告書は1冊にできます。',
       hasOpenJob: '{{tank}}には未完了の作業（{{date}}）があります。',
       openJob: 'その作業を開く',
       crew: '作業体制',
@@ -44,6 +43,7 @@ export default {
     },
     next: {
       steps: '次へ：工程写真',
+      chemicals: '次へ：薬品',
       water: '次へ：水質検査',
       inspection: '次へ：点検',
       finish: '次へ：最終確認',
@@ -67,10 +67,13 @@ export default {
       hint: '現場を離れる前に、タップして確認してください。',
       readyTitle: 'すべて記録されています',
       readyHint: '作業日時と作業者を確認して、作業を完了してください。',
+      blankTimes:
+        '開始または終了の時刻が未入力のため、空欄で印字されます。この画面の下部で入力できます。',
       correctionNotice:
         '再度完了すると、報告書番号{{reportNumber}}のまま第{{revision}}版として発行されます。',
       group: {
         photo: '未撮影の工程',
+        timer: '計測中のタイマー',
         failed: '不適合・警告',
         invalid: '保存できなかった入力',
         blank: '未入力の項目',
@@ -80,6 +83,7 @@ export default {
       confirmTitle: 'このまま完了しますか？',
       confirm: {
         photo: '未撮影の{{count}}工程は「写真なし」と印字されます。',
+        timer: '計測中のタイマー{{count}}件は、放置時間に記録されません。',
         failed: '不適合・警告{{count}}件は、記録のとおり印字されます。',
         invalid: '保存できなかった入力{{count}}件は印字されません。',
       },
@@ -93,7 +97,7 @@ export default {
       printsNoPhoto: '「写真なし」と印字されます',
       photoOnOtherDate: '作業日以外の写真があります（{{time}}）',
       expiredLot: '使用期限切れ（{{date}}）',
-      runningTimer: 'タイマーが計測中です',
+      runningTimer: '停止すると放置時間が記録されます',
       noChlorineType: '遊離・結合の区分が未選択です',
       invalid: '{{label}}：「{{text}}」',
     },

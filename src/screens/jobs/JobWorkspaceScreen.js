@@ -1,24 +1,22 @@
 import {useNavigation} from '@react-navigation/native';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import {useState} from 'react';
-import {Button} from '../../components/Button';
+import {DoubleTapGuard} from '../../components/DoubleTapGuard';
 import {Header} from '../../components/Header';
 import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
 import {reviewJob} from '../../domain/jobReview';
 import {useText} from '../../languages/useText';
 import {useGetJobQuery, useListVisitJobsQuery} from '../../store/jobsApi';
-import {StepsAction, StepsSegment} from '../photos/StepsSegment';
+import {StepsSegment} from '../photos/StepsSegment';
 import {useShots} from '../photos/useShots';
 import {ChemicalsSegment} from './chemicals/ChemicalsSegment';
-import {CompleteAction} from './finish/CompleteAction';
 import {CompletedActions} from './finish/CompletedActions';
 import {FinishSegment} from './finish/FinishSegment';
 import {InspectionSegment} from './inspection/InspectionSegment';
 import {SafetySegment} from './safety/SafetySegment';
 import {WaterSegment} from './water/WaterSegment';
 import {SegmentTabs} from './workspace/SegmentTabs';
-import {SEGMENTS} from './workspace/segments';
+import {WorkspaceAction} from './workspace/WorkspaceAction';
 import {WorkspaceHeader} from './workspace/WorkspaceHeader';
 
 const SEGMENT_BODIES = {
@@ -29,25 +27,6 @@ const SEGMENT_BODIES = {
   inspection: InspectionSegment,
   finish: FinishSegment,
 };
-
-function OpenJobAction({job, findings, segment, onSelectSegment}) {
-  const {t} = useText();
-  const nextSegment = SEGMENTS[SEGMENTS.indexOf(segment) + 1];
-  const openNextSegment = () => onSelectSegment(nextSegment);
-  if (segment === 'finish') {
-    return <CompleteAction job={job} findings={findings} />;
-  }
-  if (segment === 'steps') {
-    return <StepsAction job={job} onNext={openNextSegment} />;
-  }
-  return (
-    <Button
-      label={t(`jobs.next.${nextSegment}`)}
-      trailingIcon={ArrowRight}
-      onPress={openNextSegment}
-    />
-  );
-}
 
 function Workspace({job, params}) {
   const navigation = useNavigation();
@@ -80,15 +59,20 @@ function Workspace({job, params}) {
       />
     </>
   );
-  const footer = isCompleted ? (
+  const action = isCompleted ? (
     <CompletedActions job={job} visitJobs={visitJobs} onSelectJob={selectJob} />
   ) : (
-    <OpenJobAction
+    <WorkspaceAction
       job={job}
       findings={findings}
       segment={segment}
       onSelectSegment={selectSegment}
     />
+  );
+  const footer = (
+    <DoubleTapGuard contentKey={`${segment}.${isCompleted}`}>
+      {action}
+    </DoubleTapGuard>
   );
   return (
     <Screen header={header} footer={footer}>

@@ -25,7 +25,7 @@ import {JobRow} from '../shared/JobRow';
 const NO_FILTER = {status: null, query: ''};
 
 function JobList({pagesQuery, empty}) {
-  const {t, formatDate, formatTank, joinDetails} = useText();
+  const {t, formatDate, formatJobTank, joinDetails} = useText();
   const colors = useColors();
   const {data, hasNextPage, isError, isFetching, fetchNextPage} = pagesQuery;
   const sections = useMemo(
@@ -43,7 +43,7 @@ function JobList({pagesQuery, empty}) {
     <JobRow
       job={job}
       subtitle={joinDetails(
-        formatTank({kind: job.tankKind, name: job.tankName}),
+        formatJobTank(job),
         formatDate(job.workDate, 'short'),
       )}
     />

@@ -12,14 +12,11 @@ import {PALETTES, PHOTO_COLORS} from '../../theme/palettes';
 import {describeAlarm, formatElapsedTime, getTimerFraction} from './timerText';
 
 function TimerRow({timer}) {
-  const {t, formatTank, joinDetails} = useText();
+  const {t, formatJobTank, joinDetails} = useText();
   const navigation = useNavigation();
   const elapsedSeconds = useElapsedSeconds(timer.timerStartedAt);
   const tone = getTimerFraction(elapsedSeconds) === 1 ? 'warning' : 'accent';
-  const site = joinDetails(
-    timer.propertyName,
-    formatTank({kind: timer.tankKind, name: timer.tankName}),
-  );
+  const site = joinDetails(timer.propertyName, formatJobTank(timer));
   return (
     <ListRow
       icon={Timer}

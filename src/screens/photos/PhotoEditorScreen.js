@@ -7,6 +7,7 @@ import {Header} from '../../components/Header';
 import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
 import {FULL_CROP, isFullCrop, rotateCrop} from '../../domain/crop';
+import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {usePhotoUri} from '../../hooks/usePhotoUri';
 import {useText} from '../../languages/useText';
 import {useEditPhotoMutation, useGetPhotoQuery} from '../../store/photosApi';
@@ -26,6 +27,7 @@ export function PhotoEditorScreen({navigation, route}) {
   const [editPhoto, {isLoading}] = useEditPhotoMutation();
   const [{crop, rotation}, setEdit] = useState(NO_EDIT);
   const isChanged = rotation !== 0 || !isFullCrop(crop);
+  const allowLeaving = useDiscardGuard(isChanged && !isLoading);
 
   // The swipe that goes back on iOS starts where the left handles are.
   useLayoutEffect(
@@ -40,6 +42,7 @@ export function PhotoEditorScreen({navigation, route}) {
   async function saveEdit() {
     const {error} = await editPhoto({owner, crop, rotation});
     if (!error && navigation.isFocused()) {
+      allowLeaving();
       navigation.goBack();
     }
   }

@@ -30,7 +30,7 @@ function StepPhotos({job, initialStep}) {
 
   function addPhoto() {
     setSelection({step});
-    navigation.push('Camera', {jobId: job.id, step});
+    navigation.navigate('Camera', {jobId: job.id, step});
   }
 
   function leaveEmptyStep() {

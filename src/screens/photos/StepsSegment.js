@@ -1,15 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import Camera from 'lucide-react-native/icons/camera';
 import {StyleSheet, View} from 'react-native';
-import {Button} from '../../components/Button';
 import {ScrollBody} from '../../components/Screen';
 import {STEPS} from '../../domain/enums';
-import {filterByStep, listMissingSteps} from '../../domain/steps';
-import {useText} from '../../languages/useText';
+import {filterByStep} from '../../domain/steps';
 import {SPACING} from '../../theme/metrics';
 import {FailedShotsNotice} from './FailedShotsNotice';
-import {getStepValues} from './stepText';
 import {StepTile} from './StepTile';
 import {useShots} from './useShots';
 
@@ -50,29 +45,6 @@ export function StepsSegment({job}) {
       <FailedShotsNotice job={job} />
       <View style={styles.grid}>{STEPS.map(renderTile)}</View>
     </ScrollBody>
-  );
-}
-
-/** The docked button: the guided camera while a step is missing, then `onNext`. */
-export function StepsAction({job, onNext}) {
-  const {t} = useText();
-  const navigation = useNavigation();
-  const [step] = listMissingSteps(useShots(job).photos);
-  if (!step || job.status === 'completed') {
-    return (
-      <Button
-        label={t('photos.nextSegment')}
-        trailingIcon={ArrowRight}
-        onPress={onNext}
-      />
-    );
-  }
-  return (
-    <Button
-      icon={Camera}
-      label={t('photos.shootStep', getStepValues(t, step))}
-      onPress={() => navigation.navigate('Camera', {jobId: job.id})}
-    />
   );
 }
 

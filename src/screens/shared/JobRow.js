@@ -7,7 +7,7 @@ import {Thumbnail} from './Thumbnail';
 
 /** Opens the job of a summary. The default texts name its property, tank and date. */
 export function JobRow({job, title = job.propertyName, subtitle}) {
-  const {t, formatDate, formatTank, joinDetails} = useText();
+  const {t, formatDate, formatJobTank, joinDetails} = useText();
   const navigation = useNavigation();
   const isNarrow = useIsNarrow();
   return (
@@ -15,11 +15,7 @@ export function JobRow({job, title = job.propertyName, subtitle}) {
       leading={!isNarrow && <Thumbnail filePath={job.coverPath} />}
       title={title}
       subtitle={
-        subtitle ??
-        joinDetails(
-          formatTank({kind: job.tankKind, name: job.tankName}),
-          formatDate(job.workDate),
-        )
+        subtitle ?? joinDetails(formatJobTank(job), formatDate(job.workDate))
       }
       badge={{
         label: t(`terms.jobStatus.${job.status}`),

@@ -1,7 +1,7 @@
 import {selectRow, updateRows} from '../../database/rows';
 import {AppError} from '../../domain/AppError';
-import {toDate, toTimestamp} from '../../domain/dates';
-import {isEndBeforeStart} from '../../domain/jobTimes';
+import {toTimestamp} from '../../domain/dates';
+import {getStartAtEntry, isEndBeforeStart} from '../../domain/jobTimes';
 
 export function assertTimeOrder(times) {
   if (isEndBeforeStart(times)) {
@@ -20,22 +20,18 @@ export async function selectOpenJob(transaction, jobId) {
   return job;
 }
 
-/**
- * Precedes every entry, and refuses one for a completed job. The first entry
- * starts a draft, and gives the start time when the job is dated today.
- */
+/** Precedes every entry: refuses a completed job, and starts a draft. */
 export async function markJobEdited(transaction, jobId, now) {
   const job = await selectOpenJob(transaction, jobId);
-  const timestamp = toTimestamp(now);
-  const isStartingNow = job.status === 'draft' && job.workDate === toDate(now);
+
   await updateRows(
     transaction,
     'jobs',
     {id: jobId},
     {
       status: 'in_progress',
-      startAt: job.startAt ?? (isStartingNow ? timestamp : null),
-      updatedAt: timestamp,
+      startAt: getStartAtEntry(job, now),
+      updatedAt: toTimestamp(now),
     },
   );
   return job;

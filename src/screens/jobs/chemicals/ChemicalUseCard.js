@@ -4,6 +4,7 @@ import {useState} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
+import {DoubleTapGuard} from '../../../components/DoubleTapGuard';
 import {Notice} from '../../../components/Notice';
 import {
   DISINFECTION_STANDARDS,
@@ -67,10 +68,12 @@ export function ChemicalUseCard({job, use, isReadOnly, isInitiallyOpen}) {
         isOpen={isOpen}
         onPress={isReadOnly ? undefined : () => setIsExpanded(!isOpen)}
       />
-      {isOpen && <ChemicalUseFields job={job} use={use} />}
-      {isRunning && (
-        <TimerPanel jobId={job.id} use={use} isCancellable={isOpen} />
-      )}
+      <DoubleTapGuard contentKey={`${isOpen}.${isRunning}`}>
+        {isOpen && <ChemicalUseFields job={job} use={use} />}
+        {isRunning && (
+          <TimerPanel jobId={job.id} use={use} isCancellable={isOpen} />
+        )}
+      </DoubleTapGuard>
       {!isOpen && !isRunning && (
         <View style={styles.readings}>
           <Reading

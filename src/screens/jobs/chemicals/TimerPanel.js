@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import Svg, {Circle} from 'react-native-svg';
 import {AppText} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
+import {useConfirm} from '../../../components/ConfirmProvider';
 import {getTimePart} from '../../../domain/dates';
 import {useElapsedSeconds} from '../../../hooks/useElapsedSeconds';
 import {useJobEntries} from '../../../hooks/useJobEntries';
@@ -55,7 +56,22 @@ function TimerRing({elapsedSeconds}) {
 export function TimerPanel({jobId, use, isCancellable}) {
   const {t} = useText();
   const entries = useJobEntries(jobId);
+  const confirm = useConfirm();
   const elapsedSeconds = useElapsedSeconds(use.timerStartedAt);
+
+  async function discardTimer() {
+    const isConfirmed = await confirm({
+      title: t('jobs.timer.cancelTitle'),
+      message: t('jobs.timer.cancelMessage'),
+      confirmLabel: t('common.discard'),
+      cancelLabel: t('jobs.timer.keepRunning'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      entries.cancelTimer({useId: use.id});
+    }
+  }
+
   return (
     <>
       <View style={styles.panel}>
@@ -80,7 +96,7 @@ export function TimerPanel({jobId, use, isCancellable}) {
         <Button
           variant="text"
           label={t('jobs.timer.cancel')}
-          onPress={() => entries.cancelTimer({useId: use.id})}
+          onPress={discardTimer}
         />
       )}
     </>

@@ -6,7 +6,7 @@ import {useText} from '../../../languages/useText';
 
 /** Leads to the visit's next open tank, and to the report. */
 export function CompletedActions({job, visitJobs, onSelectJob}) {
-  const {t, formatTank} = useText();
+  const {t, formatJobTank} = useText();
   const navigation = useNavigation();
   const nextJob = visitJobs.find(
     ({id, status}) => id !== job.id && status !== 'completed',
@@ -22,7 +22,7 @@ export function CompletedActions({job, visitJobs, onSelectJob}) {
       {nextJob && (
         <Button
           label={t('jobs.completed.nextTank', {
-            tank: formatTank({kind: nextJob.tankKind, name: nextJob.tankName}),
+            tank: formatJobTank(nextJob),
           })}
           trailingIcon={ArrowRight}
           onPress={() => onSelectJob(nextJob.id, 'safety')}

@@ -11,6 +11,7 @@ import {describeFinding} from './describeFinding';
 
 const GROUP_TONES = {
   photo: 'danger',
+  timer: 'warning',
   failed: 'warning',
   invalid: 'danger',
   blank: 'neutral',

@@ -1,7 +1,9 @@
+import Clock from 'lucide-react-native/icons/clock';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Notice} from '../../../components/Notice';
 import {SectionTitle} from '../../../components/SectionTitle';
+import {hasBlankTime} from '../../../domain/jobTimes';
 import {useToday} from '../../../hooks/useToday';
 import {useText} from '../../../languages/useText';
 import {FailedShotsNotice} from '../../photos/FailedShotsNotice';
@@ -38,6 +40,13 @@ function JobReview({job, findings, onSelectSegment}) {
       )}
       {job.workDate > today && (
         <Notice tone="warning" message={t('errors.job_in_future')} />
+      )}
+      {hasBlankTime(job, today) && (
+        <Notice
+          tone="warning"
+          icon={Clock}
+          message={t('jobs.finish.blankTimes')}
+        />
       )}
       <FailedShotsNotice job={job} />
       <FindingList findings={findings} onSelectSegment={onSelectSegment} />

@@ -1,8 +1,10 @@
+import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
+import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
-import {ChoiceButton} from '../../../components/ChoiceButton';
+import {DoubleTapGuard} from '../../../components/DoubleTapGuard';
 import {DEFECT_SEVERITIES} from '../../../domain/enums';
 import {useJobEntries} from '../../../hooks/useJobEntries';
 import {useText} from '../../../languages/useText';
@@ -26,7 +28,8 @@ export function DefectList({job, isReadOnly}) {
   }
 
   return (
-    <>
+    <DoubleTapGuard contentKey={openId}>
+      {' '}
       {job.defects.map(defect =>
         defect.id === openId && !isReadOnly ? (
           <DefectEditor
@@ -53,9 +56,10 @@ export function DefectList({job, isReadOnly}) {
             </View>
             <View style={styles.severities}>
               {DEFECT_SEVERITIES.map(severity => (
-                <ChoiceButton
+                <Button
                   key={severity}
-                  role="button"
+                  variant="outline"
+                  icon={Plus}
                   label={t(`terms.severity.${severity}`)}
                   accessibilityLabel={t('jobs.value.qualified', {
                     owner: t('jobs.defects.add'),
@@ -69,12 +73,12 @@ export function DefectList({job, isReadOnly}) {
           </Card>
           <LastDefects job={job} />
         </>
-      )}
-    </>
+      )}{' '}
+    </DoubleTapGuard>
   );
 }
 
 const styles = StyleSheet.create({
   severities: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
-  severity: {flexGrow: 1, paddingHorizontal: SPACING.md},
+  severity: {flexGrow: 1, gap: SPACING.xs, paddingHorizontal: SPACING.sm},
 });

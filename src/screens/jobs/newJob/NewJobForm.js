@@ -21,7 +21,7 @@ export function NewJobForm({header, tankId, proposal}) {
   const {t} = useText();
   const navigation = useNavigation();
   const today = useToday();
-  const [createJobs] = useCreateJobsMutation();
+  const [createJobs, {isSuccess}] = useCreateJobsMutation();
   const {control, handleSubmit, formState} = useForm({
     resolver: valibotResolver(NEW_JOBS_SCHEMA),
     defaultValues: {
@@ -56,7 +56,7 @@ export function NewJobForm({header, tankId, proposal}) {
           : t('jobs.newJob.create')
       }
       trailingIcon={ArrowRight}
-      isBusy={formState.isSubmitting}
+      isBusy={formState.isSubmitting || isSuccess}
       onPress={handleSubmit(submitJobs)}
     />
   );

@@ -7,7 +7,7 @@ import {describeChlorine, listWaterFacts} from './waterText';
 /** Shows the reading that another job of the visit has for this point, and copies it on request. */
 export function ReuseOffer({source, isDisabled, onReuse}) {
   const text = useText();
-  const {t, formatTank, joinDetails} = text;
+  const {t, formatJobTank, joinDetails} = text;
   const facts = listWaterFacts(source, text)
     .filter(({value}) => value !== null)
     .map(({label, value}) => `${label} ${value}`);
@@ -15,7 +15,7 @@ export function ReuseOffer({source, isDisabled, onReuse}) {
     <Notice
       icon={Copy}
       title={t('jobs.water.reuseTitle', {
-        tank: formatTank({kind: source.tankKind, name: source.tankName}),
+        tank: formatJobTank(source),
       })}
       message={joinDetails(describeChlorine(source, text), ...facts)}>
       <Button

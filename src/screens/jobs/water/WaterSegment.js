@@ -2,6 +2,7 @@ import {useRef, useState} from 'react';
 import {View} from 'react-native';
 import {RowGroup} from '../../../components/Card';
 import {CheckRow} from '../../../components/CheckRow';
+import {DoubleTapGuard} from '../../../components/DoubleTapGuard';
 import {WATER_POINTS} from '../../../domain/enums';
 import {findNextPoint} from '../../../domain/waterReadings';
 import {useJobEntries} from '../../../hooks/useJobEntries';
@@ -51,16 +52,18 @@ export function WaterSegment({job, findings, isReadOnly, initialOwner}) {
       {readings.map(reading =>
         reading.point === openPoint && !isReadOnly ? (
           <View key={reading.point} onLayout={scrollToOpenPoint}>
-            <PointEditor
-              job={job}
-              reading={reading}
-              visitReadings={visitReadings.filter(
-                ({point}) => point === reading.point,
-              )}
-              onFinish={() =>
-                setOpenPoint(findNextPoint(readings, reading.point))
-              }
-            />
+            <DoubleTapGuard>
+              <PointEditor
+                job={job}
+                reading={reading}
+                visitReadings={visitReadings.filter(
+                  ({point}) => point === reading.point,
+                )}
+                onFinish={() =>
+                  setOpenPoint(findNextPoint(readings, reading.point))
+                }
+              />
+            </DoubleTapGuard>
           </View>
         ) : (
           <PointSummary

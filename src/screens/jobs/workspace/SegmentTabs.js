@@ -20,8 +20,7 @@ function getMark(segment, findings) {
   const count = ownFindings.filter(({group}) => group === 'photo').length;
   const hasProblem = ownFindings.some(
     ({group, type}) =>
-      ['failed', 'invalid'].includes(group) &&
-      !['unticked_items', 'running_timer'].includes(type),
+      ['failed', 'invalid'].includes(group) && type !== 'unticked_items',
   );
   if (count > 0) {
     return {status: 'missing', count};

@@ -29,7 +29,7 @@ function StatusBadge({job: {status, revision}}) {
 }
 
 function VisitSwitcher({jobId, visitJobs, onSelectJob}) {
-  const {t, formatTank} = useText();
+  const {t, formatJobTank} = useText();
   const rowRef = useRef(null);
   const scrollToChip = ({nativeEvent: {layout}}) =>
     rowRef.current?.scrollTo({
@@ -42,13 +42,15 @@ function VisitSwitcher({jobId, visitJobs, onSelectJob}) {
       aria-label={t('jobs.visitTanks')}
       style={styles.visit}>
       <ChipRow ref={rowRef}>
-        {visitJobs.map(({id, status, tankKind, tankName}) => (
-          <View key={id} onLayout={id === jobId ? scrollToChip : undefined}>
+        {visitJobs.map(job => (
+          <View
+            key={job.id}
+            onLayout={job.id === jobId ? scrollToChip : undefined}>
             <Chip
-              label={formatTank({kind: tankKind, name: tankName})}
-              icon={status === 'completed' ? Check : undefined}
-              isSelected={id === jobId}
-              onPress={() => onSelectJob(id)}
+              label={formatJobTank(job)}
+              icon={job.status === 'completed' ? Check : undefined}
+              isSelected={job.id === jobId}
+              onPress={() => onSelectJob(job.id)}
             />
           </View>
         ))}

@@ -3,30 +3,9 @@ import {
   useNavigation,
   usePreventRemove,
 } from '@react-navigation/native';
-import {useEffect, useRef, useState} from 'react';
-import {useAdapters} from '../../../hooks/AppContext';
+import {useRef, useState} from 'react';
 import {useAppStateChange} from '../../../hooks/useAppStateChange';
-
-/** Asks once, and checks again when the user returns from the system settings. */
-function useCameraPermission() {
-  const {permissions} = useAdapters();
-  const [permission, setPermission] = useState(null);
-
-  useEffect(() => {
-    permissions
-      .requestPermission('camera')
-      .then(setPermission, () => setPermission('denied'));
-  }, [permissions]);
-  useAppStateChange(isActive => {
-    if (isActive) {
-      permissions
-        .checkPermission('camera')
-        .then(setPermission, () => setPermission('denied'));
-    }
-  });
-
-  return permission;
-}
+import {usePermission} from '../../../hooks/usePermission';
 
 /**
  * Runs a `CameraView` that receives `viewProps`. `status` is `'requesting'`,
@@ -35,7 +14,7 @@ function useCameraPermission() {
 export function useCamera(subject) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const permission = useCameraPermission();
+  const permission = usePermission('camera');
   const cameraRef = useRef(null);
   const [session, setSession] = useState({status: 'starting'});
   const [isInForeground, setIsInForeground] = useState(true);
