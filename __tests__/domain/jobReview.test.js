@@ -98,9 +98,15 @@ test.each([
     'expired_lot',
   ],
   [
+    'an oxygen reading on another date',
+    {oxygenReadings: [{oxygenPct: 20.9, measuredAt: '2027-01-12T10:00:00'}]},
+    'note',
+    'oxygen_on_other_date',
+  ],
+  [
     'a running timer',
     withUse({timerStartedAt: '2027-01-10T10:00:00'}),
-    'failed',
+    'timer',
     'running_timer',
   ],
   [

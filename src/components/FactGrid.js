@@ -3,11 +3,17 @@ import {SPACING} from '../theme/metrics';
 import {AppText} from './AppText';
 
 /** Lays out `facts` (`[{label, value, isWide}]`) in columns. A blank shows as a dash. */
-export function FactGrid({facts}) {
+export function FactGrid({facts, minColumnWidth = 72}) {
   return (
     <View style={styles.grid}>
       {facts.map(({label, value, isWide}) => (
-        <View key={label} style={[styles.fact, isWide && styles.wide]}>
+        <View
+          key={label}
+          style={[
+            styles.fact,
+            {minWidth: minColumnWidth},
+            isWide && styles.wide,
+          ]}>
           <AppText variant="secondary">{label}</AppText>
           <AppText variant="label" selectable>
             {value === '' ? '–' : (value ?? '–')}
@@ -20,6 +26,6 @@ export function FactGrid({facts}) {
 
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md},
-  fact: {flexGrow: 1, flexShrink: 1, minWidth: 72},
+  fact: {flexGrow: 1, flexShrink: 1},
   wide: {flexBasis: '100%'},
 });

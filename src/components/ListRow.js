@@ -33,7 +33,7 @@ export function ListRow({
         </AppText>
         {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
       </View>
-      {badge && <Badge {...badge} style={styles.badge} />}
+      {badge && <Badge {...badge} style={[styles.badge, badge.style]} />}
       {trailing}
       {onPress && !badge && !trailing && (
         <ChevronRight size={20} color={colors.textMuted} />

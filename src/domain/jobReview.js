@@ -27,25 +27,33 @@ function collectFindings(details, checks) {
     .map(([, group, type]) => ({group, type, ...details}));
 }
 
-function reviewSafety({checkedSafetyItems, oxygenReadings}) {
+/** Night work also covers the date of its end. An unknown time is not flagged. */
+function isOnOtherDate(timestamp, {workDate, endAt}) {
+  const workDates = [workDate, getDatePart(endAt ?? workDate)];
+  return Boolean(timestamp) && !workDates.includes(getDatePart(timestamp));
+}
+
+function reviewSafety(job) {
+  const {checkedSafetyItems, oxygenReadings} = job;
   const items = SAFETY_ITEMS.filter(item => !checkedSafetyItems.includes(item));
   const reading = oxygenReadings.at(-1);
   return collectFindings({segment: 'safety', items, reading}, [
     [hasUnresolvedLowOxygen(oxygenReadings), 'failed', 'low_oxygen'],
     [items.length > 0, 'failed', 'unticked_items'],
     [!reading, 'blank', 'blank_oxygen'],
+    [
+      oxygenReadings.some(each => isOnOtherDate(each.measuredAt, job)),
+      'note',
+      'oxygen_on_other_date',
+    ],
   ]);
 }
 
-function reviewPhotos({photos, workDate, endAt}) {
-  const missingSteps = listMissingSteps(photos);
-  const workDates = [workDate, getDatePart(endAt ?? workDate)];
+function reviewPhotos(job) {
+  const missingSteps = listMissingSteps(job.photos);
   return STEPS.flatMap(step => {
-    const photo = photos.find(
-      each =>
-        each.step === step &&
-        each.takenAt &&
-        !workDates.includes(getDatePart(each.takenAt)),
+    const photo = job.photos.find(
+      each => each.step === step && isOnOtherDate(each.takenAt, job),
     );
     return collectFindings({segment: 'steps', owner: step, photo}, [
       [missingSteps.includes(step), 'photo', 'missing_photo'],

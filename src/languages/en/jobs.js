@@ -102,6 +102,7 @@ export default {
       safetyChecklist: 'Safety checklist',
       unticked: 'Not ticked: {{items}}',
       lowOxygen: '{{oxygenPct}}% is below {{minimum}}%',
+      oxygenOnOtherDate: 'A reading’s time is outside the work date',
       printsNoPhoto: 'Prints as “no photo”',
       photoOnOtherDate: 'Photo taken {{time}}, outside the work date',
       expiredLot: 'Lot expired on {{date}}',

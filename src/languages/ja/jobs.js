@@ -9,8 +9,7 @@ export default {
       searchPlaceholder: '物件・顧客・報告書番号',
       periodExport: '期間を指定して報告書を出力',
       emptyTitle: '作業はまだありません',
-      emptyMessage:
-        '清掃を工程に沿って記録すると、その場で報告書をお渡しできます。',
+      emptyMessage: '工程に沿って記録すれば、その場で報告書を渡せます。',
       emptyAction: '最初の作業を始める',
       noMatches: '条件に一致する作業はありません。',
       showAll: 'すべての作業を表示',
@@ -64,7 +63,7 @@ export default {
     },
     finish: {
       title: '確認事項が{{count}}件あります',
-      hint: '現場を離れる前に、タップして確認してください。',
+      hint: '現場を離れる前に確認してください。',
       readyTitle: 'すべて記録されています',
       readyHint: '作業日時と作業者を確認して、作業を完了してください。',
       blankTimes:
@@ -94,7 +93,8 @@ export default {
       safetyChecklist: '安全確認',
       unticked: '未確認：{{items}}',
       lowOxygen: '{{oxygenPct}}%（{{minimum}}%未満）',
-      printsNoPhoto: '「写真なし」と印字されます',
+      oxygenOnOtherDate: '測定時刻が作業日と異なります',
+      printsNoPhoto: '報告書は「写真なし」',
       photoOnOtherDate: '作業日以外の写真があります（{{time}}）',
       expiredLot: '使用期限切れ（{{date}}）',
       runningTimer: '停止すると放置時間が記録されます',

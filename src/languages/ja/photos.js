@@ -47,7 +47,7 @@ export default {
       deleteMessage: 'この作業から削除され、元に戻せません。',
       deleteAction: '写真を削除',
       missingMessage:
-        '写真の記録は残っています。ファイルを含むバックアップから復元できます。',
+        '記録は残っています。写真はバックアップから復元できます。',
     },
     editor: {
       title: '切り抜き・回転',

@@ -23,7 +23,7 @@ export function CompleteAction({job, findings}) {
       lines.length === 0 ||
       (await confirm({
         title: t('jobs.finish.confirmTitle'),
-        message: lines.join('\n'),
+        message: lines.join('\n\n'),
         confirmLabel: t('jobs.finish.completeAnyway'),
         cancelLabel: t('jobs.finish.goBack'),
       }));

@@ -20,7 +20,11 @@ export function CompletedSummary({job}) {
   const {reportNumber, revision} = job;
   const facts = [
     {label: t('jobs.completed.client'), value: job.client.name, isWide: true},
-    {label: t('jobs.details.workDate'), value: formatDate(job.workDate)},
+    {
+      label: t('jobs.details.workDate'),
+      value: formatDate(job.workDate),
+      isWide: true,
+    },
     ...['startAt', 'endAt'].map(field => ({
       label: t(`jobs.details.${field}`),
       value: job[field] && formatJobTime(job[field], job.workDate, text),

@@ -1,6 +1,6 @@
 import Clock from 'lucide-react-native/icons/clock';
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Notice} from '../../../components/Notice';
 import {SelectField} from '../../../components/SelectField';
@@ -17,9 +17,13 @@ import {SPACING} from '../../../theme/metrics';
 import {formatJobTime} from '../workspace/formatJobTime';
 import {TimeDialog} from '../workspace/TimeDialog';
 
+// The fields stack when larger text leaves a time no room beside its clear button.
+const MIN_FIELD_WIDTH = 120;
+
 export function JobTimeFields({job}) {
   const text = useText();
   const {t} = text;
+  const {fontScale} = useWindowDimensions();
   const today = useToday();
   const entries = useJobEntries(job.id);
   const [openField, setOpenField] = useState(null);
@@ -61,7 +65,7 @@ export function JobTimeFields({job}) {
             )}
             onPress={() => setOpenField(field)}
             onClear={() => saveTimes({[field]: null})}
-            style={styles.field}
+            style={[styles.field, {minWidth: MIN_FIELD_WIDTH * fontScale}]}
           />
         ))}
       </View>
@@ -90,6 +94,6 @@ export function JobTimeFields({job}) {
 }
 
 const styles = StyleSheet.create({
-  fields: {flexDirection: 'row', gap: SPACING.sm},
+  fields: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
   field: {flex: 1},
 });

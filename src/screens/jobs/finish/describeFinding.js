@@ -65,6 +65,7 @@ const SUBTITLE_GETTERS = {
       items: joinList(items.map(item => t(`terms.safetyItem.${item}`))),
     }),
   blank_oxygen: (finding, {t}) => t('terms.verdict.not_measured'),
+  oxygen_on_other_date: (finding, {t}) => t('jobs.finding.oxygenOnOtherDate'),
   below_standard: ({use}, text) => describeDose(use, text),
   expired_lot: ({use}, {t, formatDate}) =>
     t('jobs.finding.expiredLot', {date: formatDate(use.chemicalExpiresOn)}),

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {Notice} from '../../../components/Notice';
-import {getTimePart, toTimestamp} from '../../../domain/dates';
+import {toTimestamp} from '../../../domain/dates';
 import {getInputKey} from '../../../domain/invalidInputs';
 import {OXYGEN_INPUT_SCHEMA} from '../../../domain/jobSchemas';
 import {
@@ -16,6 +16,7 @@ import {useJobEntries} from '../../../hooks/useJobEntries';
 import {useText} from '../../../languages/useText';
 import {createUuid} from '../../../services/createUuid';
 import {SPACING} from '../../../theme/metrics';
+import {formatJobTime} from '../workspace/formatJobTime';
 import {Reading} from '../workspace/Reading';
 import {ValueField} from '../workspace/ValueField';
 
@@ -23,7 +24,8 @@ const PRESETS = [20.8, 20.9, 21];
 const INPUT_KEY = getInputKey('oxygen', 'oxygenPct');
 
 export function OxygenCard({job, isReadOnly}) {
-  const {t, joinDetails} = useText();
+  const text = useText();
+  const {t, joinDetails} = text;
   const {clock} = useAdapters();
   const entries = useJobEntries(job.id);
   // `tappedId` is the reading that a value button has just made; a further tap replaces it.
@@ -62,7 +64,7 @@ export function OxygenCard({job, isReadOnly}) {
           label={joinDetails(
             t('jobs.oxygen.title'),
             latest
-              ? getTimePart(latest.measuredAt)
+              ? formatJobTime(latest.measuredAt, job.workDate, text)
               : t('terms.verdict.not_measured'),
           )}
           value={latest?.oxygenPct}
@@ -94,8 +96,8 @@ export function OxygenCard({job, isReadOnly}) {
           invalidText={invalidText}
           isUnfinished={isUnfinishedOxygenText}
           onChange={recordReading}
-          onInvalidText={text =>
-            entries.setInvalidInput({inputKey: INPUT_KEY, text})
+          onInvalidText={typedText =>
+            entries.setInvalidInput({inputKey: INPUT_KEY, text: typedText})
           }
         />
       )}

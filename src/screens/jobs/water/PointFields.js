@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
 import {ChoiceButton} from '../../../components/ChoiceButton';
@@ -18,10 +18,13 @@ const APPEARANCE_PRESETS = {colour: [0, 1], turbidity: [0, 0.1]};
 
 function SensoryField({field, value, onChange}) {
   const {t} = useText();
+  const {fontScale} = useWindowDimensions();
   const label = t(`terms.waterField.${field}`);
   return (
     <View role="radiogroup" aria-label={label} style={styles.sensoryField}>
-      <AppText variant="secondary" style={styles.sensoryLabel}>
+      <AppText
+        variant="secondary"
+        style={fontScale > 1 ? styles.stackedLabel : styles.sensoryLabel}>
         {label}
       </AppText>
       {SENSORY_RESULTS.map(result => (
@@ -114,7 +117,14 @@ const styles = StyleSheet.create({
   },
   column: {flexGrow: 1, flexBasis: 3 * TARGET_SIZE + 2 * SPACING.sm},
   sensoryFields: {gap: SPACING.sm},
-  sensoryField: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
+  sensoryField: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
   sensoryLabel: {minWidth: 52},
+  // Larger text needs the whole row for the buttons.
+  stackedLabel: {width: '100%'},
   sensoryButton: {flex: 1},
 });

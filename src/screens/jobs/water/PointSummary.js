@@ -18,6 +18,8 @@ import {
   listWaterFacts,
 } from './waterText';
 
+const TWO_COLUMN_WIDTH = 120;
+
 /** A collapsed sampling point. Without `onPress` it is read-only, and shows every value. */
 export function PointSummary({reading, onPress}) {
   const text = useText();
@@ -44,12 +46,17 @@ export function PointSummary({reading, onPress}) {
           summary ||
           (onPress && !reading.isNotApplicable && t('jobs.water.tapToRecord'))
         }
-        badge={{tone: badge.tone, label: badge.label}}
+        badge={{tone: badge.tone, label: badge.label, style: styles.badge}}
         onPress={onPress}
       />
       {(hasFacts || hasNote) && (
         <View style={styles.details}>
-          {hasFacts && <FactGrid facts={listWaterFacts(reading, text)} />}
+          {hasFacts && (
+            <FactGrid
+              facts={listWaterFacts(reading, text)}
+              minColumnWidth={isNarrow ? TWO_COLUMN_WIDTH : undefined}
+            />
+          )}
           {hasNote && <Notice message={t('terms.nationalStandardNote')} />}
         </View>
       )}
@@ -57,4 +64,7 @@ export function PointSummary({reading, onPress}) {
   );
 }
 
-const styles = StyleSheet.create({details: {gap: SPACING.md, padding: 14}});
+const styles = StyleSheet.create({
+  badge: {maxWidth: '56%'},
+  details: {gap: SPACING.md, padding: 14},
+});

@@ -35,7 +35,7 @@ export function ValueField({
   style,
 }) {
   const {t} = useText();
-  const {width} = useWindowDimensions();
+  const {width, fontScale} = useWindowDimensions();
   const [isTyping, setIsTyping] = useState(false);
   // Holds `{value}` as it was when the typing began.
   const typingStartRef = useRef(null);
@@ -49,7 +49,7 @@ export function ValueField({
   });
   const isCustom = value !== null && !presets.includes(value);
   const customLabel = isCustom && !isTyping ? formatDecimal(value) : undefined;
-  const isLongValue = customLabel?.length > MAX_BUTTON_LENGTH;
+  const isLongValue = customLabel?.length * fontScale > MAX_BUTTON_LENGTH;
   const isInputShown = isTyping || invalidText !== undefined;
   const buttonStyle =
     presets.length > 4 && width < SIX_COLUMN_WIDTH
