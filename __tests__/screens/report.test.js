@@ -5,10 +5,11 @@ import {readPdfText} from '../support/previewPdf';
 import {createCrew, createSite} from '../support/records';
 import {pickDate, pressControl, renderApp} from '../support/renderApp';
 import {openListedJob, shareShownFile} from '../support/reportScreens';
+import {suspendCalls} from '../support/suspendCalls';
 
 /** Launches the app with a job today for each of `tanks`, which share a property. */
 function renderWithJobs(tanks = [{}]) {
-  async function seed(services, adapters) {
+  async function seedJobs(services, adapters) {
     const crew = await createCrew(services);
     const {propertyId} = await createSite(services);
     for (const {kind = 'receiving', name, isCompleted} of tanks) {
@@ -30,7 +31,7 @@ function renderWithJobs(tanks = [{}]) {
     });
     await services.registers.setArchived('property', archived.propertyId, true);
   }
-  return renderApp({seed});
+  return renderApp({seed: seedJobs});
 }
 
 async function openReport(name) {
@@ -39,15 +40,7 @@ async function openReport(name) {
 }
 
 /** Holds every print until the returned function is called. */
-function suspendPrinting({pdf}) {
-  const {createPdf} = pdf;
-  let resumePrinting;
-  const resumed = new Promise(resolve => {
-    resumePrinting = resolve;
-  });
-  pdf.createPdf = html => resumed.then(() => createPdf(html));
-  return resumePrinting;
-}
+const suspendPrinting = ({pdf}) => suspendCalls(pdf, 'createPdf');
 
 describe('Report preview', () => {
   test('shows the pages and shares the PDF in one tap', async () => {
@@ -125,7 +118,7 @@ describe('Records for a period', () => {
   async function openPeriodExport(tanks) {
     const rendered = await renderWithJobs(tanks);
     await pressControl('Settings', 'tab');
-    await pressControl(/^Export reports/);
+    await pressControl(/^Records for a period/);
     return rendered;
   }
 
@@ -164,6 +157,22 @@ describe('Records for a period', () => {
     await pressControl('Last year', 'radio');
     await screen.findByText('No jobs match these filters.');
     expect(screen.queryByRole('button', {name: 'Share'})).toBeNull();
+  });
+
+  test('leaving during the export asks first', async () => {
+    const {adapters} = await openPeriodExport();
+    suspendPrinting(adapters);
+    await pressControl('Export ZIP');
+    await pressControl('Back');
+    expect(await screen.findByText('Stop and leave?')).toBeOnTheScreen();
+  });
+
+  test('leaving an unsaved ZIP asks first', async () => {
+    await openPeriodExport();
+    await pressControl('Export ZIP');
+    await screen.findByText(/^The ZIP is ready/);
+    await pressControl('Back');
+    expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
   });
 
   test('Cancel returns to the filters without a ZIP', async () => {

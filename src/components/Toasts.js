@@ -1,4 +1,9 @@
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {
+  AccessibilityInfo,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import ToastManager, {Toast} from 'toastify-react-native';
 import {SPACING} from '../theme/metrics';
@@ -8,20 +13,20 @@ import {Notice} from './Notice';
 const SUCCESS_DURATION_MS = 2500;
 const ERROR_DURATION_MS = 7000;
 
+function showToast(type, message, visibilityTime) {
+  Toast.show({type, text1: message, visibilityTime});
+  // iOS has no live regions.
+  if (Platform.OS === 'ios') {
+    AccessibilityInfo.announceForAccessibility(message);
+  }
+}
+
 export function showSuccessToast(message) {
-  Toast.show({
-    type: 'success',
-    text1: message,
-    visibilityTime: SUCCESS_DURATION_MS,
-  });
+  showToast('success', message, SUCCESS_DURATION_MS);
 }
 
 export function showErrorToast(message) {
-  Toast.show({
-    type: 'error',
-    text1: message,
-    visibilityTime: ERROR_DURATION_MS,
-  });
+  showToast('error', message, ERROR_DURATION_MS);
 }
 
 function ToastNotice({tone, message}) {

@@ -26,7 +26,7 @@ function toHtml(value) {
  * A template tag that escapes every value except other markup. An array gives
  * its items in order, and null gives nothing. The result's `html` is the text.
  */
-export function markup(strings, ...values) {
+export function buildHtml(strings, ...values) {
   return new Markup(
     strings.reduce(
       (html, string, index) => html + toHtml(values[index - 1]) + string,

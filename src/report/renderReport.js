@@ -3,7 +3,7 @@ import {createTextColumn, layOutColumns} from './layout/columns';
 import {PAGE_WIDTH} from './layout/metrics';
 import {STYLE_SHEET, VIEWPORT_WIDTH} from './layout/styleSheet';
 import {wrapParagraphs, wrapText} from './layout/text';
-import {markup} from './markup';
+import {buildHtml} from './markup';
 import {layOutVisitPages} from './visitPages';
 
 const CONTENT_SECURITY_POLICY =
@@ -23,7 +23,7 @@ function renderPage(blocks, pageLabel, {t}) {
       'right',
     ),
   ]);
-  return markup`<section class="page"><main>${blocks.map(block => block.content)}</main><footer>${footer.content}</footer></section>`;
+  return buildHtml`<section class="page"><main>${blocks.map(block => block.content)}</main><footer>${footer.content}</footer></section>`;
 }
 
 /** Returns the paths of the stored images that the report of `jobs` prints. */
@@ -47,7 +47,7 @@ export function renderReport({jobs, images, text}) {
     jobs.length === 1
       ? layOutJobPages(jobs[0], context)
       : layOutVisitPages(jobs, context);
-  const {html} = markup`<!DOCTYPE html>
+  const {html} = buildHtml`<!DOCTYPE html>
 <html lang="${text.language}">
 <head>
 <meta charset="utf-8">

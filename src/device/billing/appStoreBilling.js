@@ -91,7 +91,7 @@ export function createAppStoreBilling() {
     }
   }
 
-  async function purchase(id) {
+  async function purchaseProduct(id) {
     // An unfinished renewal can make StoreKit return it in place of a purchase.
     await finishVerifiedTransactions();
     const {result, transaction} = await requestPurchase(id);
@@ -113,7 +113,7 @@ export function createAppStoreBilling() {
     };
   }
 
-  async function restore() {
+  async function restorePurchases() {
     try {
       await store.synchronize();
     } catch (error) {
@@ -131,8 +131,8 @@ export function createAppStoreBilling() {
 
   return {
     getProducts,
-    purchase,
-    restore,
+    purchase: purchaseProduct,
+    restore: restorePurchases,
     getStatus,
     openSubscriptionManagement: () =>
       store.showManageSubscriptions().catch(rethrowAsUnavailable),

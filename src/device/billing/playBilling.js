@@ -129,7 +129,7 @@ export function createPlayBilling() {
     }
   }
 
-  async function purchase(id) {
+  async function purchaseProduct(id) {
     // Play would sell the other plan as a second, parallel subscription.
     const existingResult = evaluatePurchases(await loadPurchases());
     if (existingResult) {
@@ -154,7 +154,7 @@ export function createPlayBilling() {
 
   return {
     getProducts,
-    purchase,
+    purchase: purchaseProduct,
     restore: getStatus,
     getStatus,
     openSubscriptionManagement: () => Linking.openURL(MANAGEMENT_URL),

@@ -1,7 +1,7 @@
 import {createTextColumn, layOutColumns} from '../layout/columns';
 import {GAP, PAGE_WIDTH, RULE_WIDTH} from '../layout/metrics';
 import {wrapText} from '../layout/text';
-import {markup} from '../markup';
+import {buildHtml} from '../markup';
 
 const RULE_MARGIN = 5;
 const SEAL_SIZE = 60;
@@ -21,7 +21,7 @@ function layOutHeader({title, titleStyle, titleWidth, details}) {
   // A header starts its page, so it has no gap above it.
   return {
     height: height - GAP + RULE_MARGIN + RULE_WIDTH,
-    content: markup`<header style="padding-bottom:${RULE_MARGIN}px">${content}</header>`,
+    content: buildHtml`<header style="padding-bottom:${RULE_MARGIN}px">${content}</header>`,
   };
 }
 
@@ -45,8 +45,8 @@ function createSealColumn(sealUri, {t}) {
     height: SEAL_SIZE,
     className: 'seal',
     content: sealUri
-      ? markup`<img src="${sealUri}" alt="${t('report.document.seal')}" height="${SEAL_SIZE}">`
-      : markup`<div class="frame" style="height:${SEAL_SIZE}px"><p class="note">${t('report.document.seal')}</p></div>`,
+      ? buildHtml`<img src="${sealUri}" alt="${t('report.document.seal')}" height="${SEAL_SIZE}">`
+      : buildHtml`<div class="frame" style="height:${SEAL_SIZE}px"><p class="note">${t('report.document.seal')}</p></div>`,
   };
 }
 

@@ -2,7 +2,7 @@ import {layOutColumns} from '../layout/columns';
 import {BODY_HEIGHT, GAP, PAGE_WIDTH, sumHeights} from '../layout/metrics';
 import {splitIntoGroups} from '../../domain/splitIntoGroups';
 import {renderLines, wrapText} from '../layout/text';
-import {markup} from '../markup';
+import {buildHtml} from '../markup';
 import {formatDateTime} from './labels';
 import {
   findComparisonEntries,
@@ -25,9 +25,9 @@ function renderFrame({title, photo}, height, {images, text: {t}}) {
     ? t('common.photoMissing')
     : t('report.document.noPhoto');
   const content = uri
-    ? markup`<img src="${uri}" alt="${title}">`
-    : markup`<p class="muted">${placeholder}</p>`;
-  return markup`<div class="frame" style="height:${height}px">${content}</div>`;
+    ? buildHtml`<img src="${uri}" alt="${title}">`
+    : buildHtml`<p class="muted">${placeholder}</p>`;
+  return buildHtml`<div class="frame" style="height:${height}px">${content}</div>`;
 }
 
 function wrapDescription(description, {t}) {
@@ -61,7 +61,7 @@ function renderCaption({overline, title, description, photo}, text) {
       CAPTION_WIDTH,
     ),
   ];
-  return markup`${renderLines(headingLines)}<div class="divider"></div>${renderLines(detailLines)}`;
+  return buildHtml`${renderLines(headingLines)}<div class="divider"></div>${renderLines(detailLines)}`;
 }
 
 function layOutPhotoRow(entry, height, context) {
@@ -88,7 +88,7 @@ function layOutComparisonRow(entries, height, context) {
       return {
         width: COMPARISON_WIDTH,
         height,
-        content: markup`${renderLines(lines)}<div class="divider"></div>${renderFrame(entry, frameHeight, context)}`,
+        content: buildHtml`${renderLines(lines)}<div class="divider"></div>${renderFrame(entry, frameHeight, context)}`,
       };
     }),
   );

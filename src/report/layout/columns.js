@@ -1,4 +1,4 @@
-import {markup} from '../markup';
+import {buildHtml} from '../markup';
 import {GAP, sumHeights} from './metrics';
 import {renderLines} from './text';
 
@@ -20,10 +20,10 @@ export function layOutColumns(columns) {
   const height = Math.max(...columns.map(column => column.height));
   const boxes = columns.map(
     ({width, content, className}) =>
-      markup`<div class="${className}" style="width:${width}px">${content}</div>`,
+      buildHtml`<div class="${className}" style="width:${width}px">${content}</div>`,
   );
   return {
     height: GAP + height,
-    content: markup`<div class="columns" style="height:${height}px">${boxes}</div>`,
+    content: buildHtml`<div class="columns" style="height:${height}px">${boxes}</div>`,
   };
 }

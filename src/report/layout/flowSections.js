@@ -1,4 +1,4 @@
-import {markup} from '../markup';
+import {buildHtml} from '../markup';
 import {
   BODY_HEIGHT,
   BORDER_WIDTH,
@@ -55,7 +55,7 @@ function splitSection(section, {firstHeight, pageHeight, t}) {
     TITLE_HEIGHT + BORDER_WIDTH + sumHeights(headingRows) + notesBlock.height;
   const createBlock = (rows, {isContinued, isLast}) => ({
     height: fixedHeight + sumHeights(rows),
-    content: markup`<h2 class="section">${isContinued ? t('report.document.continued', {title}) : title}</h2>${renderTable([...headingRows, ...rows], columnWidths)}${isLast ? notesBlock.content : null}`,
+    content: buildHtml`<h2 class="section">${isContinued ? t('report.document.continued', {title}) : title}</h2>${renderTable([...headingRows, ...rows], columnWidths)}${isLast ? notesBlock.content : null}`,
   });
 
   let remainingRows = section.rows.map(cells => layOutRow(cells, columnWidths));

@@ -1,4 +1,4 @@
-import {markup} from '../markup';
+import {buildHtml} from '../markup';
 import font from './font.json';
 import {
   BODY_HEIGHT,
@@ -25,7 +25,7 @@ const COLORS = {
 const BORDER = `${BORDER_WIDTH}px solid ${COLORS.border}`;
 
 const FONT_FACES = Object.entries(font).map(
-  ([weight, {woff2Base64}]) => markup`
+  ([weight, {woff2Base64}]) => buildHtml`
 @font-face {
   font-family: Report; font-weight: ${weight === 'bold' ? 700 : 400}; font-display: swap;
   src: url(data:font/woff2;base64,${woff2Base64});
@@ -33,7 +33,7 @@ const FONT_FACES = Object.entries(font).map(
 );
 
 const TEXT_RULES = Object.entries(TEXT_STYLES).map(
-  ([name, {size, lineHeight, weight}]) => markup`
+  ([name, {size, lineHeight, weight}]) => buildHtml`
 .${name} {
   height: ${lineHeight}px; line-height: ${lineHeight}px;
   font-size: ${size}px; font-weight: ${weight === 'bold' ? 700 : 400};
@@ -44,7 +44,7 @@ const TEXT_RULES = Object.entries(TEXT_STYLES).map(
 export const VIEWPORT_WIDTH = 824;
 
 // Ligatures would change the measured widths, and the text that a reader copies.
-export const STYLE_SHEET = markup`<style>${FONT_FACES}${TEXT_RULES}
+export const STYLE_SHEET = buildHtml`<style>${FONT_FACES}${TEXT_RULES}
 @page { size: A4; margin: ${PAGE_MARGIN_PT}pt; }
 * { box-sizing: border-box; margin: 0; padding: 0; }
 html {

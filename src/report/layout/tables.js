@@ -2,7 +2,7 @@
 // `notes` are optional. A row is an array of cells, and a cell is
 // `{text, style, span, isLabel, isAlert}`, all optional. An alert is bold and
 // boxed as well as red, so that it stands out in monochrome.
-import {markup} from '../markup';
+import {buildHtml} from '../markup';
 import {BORDER_WIDTH, CELL_PADDING, PAGE_WIDTH, sumHeights} from './metrics';
 import {renderLines, wrapParagraphs, wrapText} from './text';
 
@@ -58,23 +58,23 @@ export function layOutNotes(notes) {
     ? {height: 0, content: null}
     : {
         height: NOTE_MARGIN + sumHeights(lines),
-        content: markup`<div style="padding-top:${NOTE_MARGIN}px">${renderLines(lines)}</div>`,
+        content: buildHtml`<div style="padding-top:${NOTE_MARGIN}px">${renderLines(lines)}</div>`,
       };
 }
 
 function renderCell({lines, span, isLabel, isAlert}) {
   return isLabel
-    ? markup`<th colspan="${span}">${renderLines(lines)}</th>`
-    : markup`<td colspan="${span}" class="${isAlert && lines.length > 0 ? 'alert' : ''}">${renderLines(lines)}</td>`;
+    ? buildHtml`<th colspan="${span}">${renderLines(lines)}</th>`
+    : buildHtml`<td colspan="${span}" class="${isAlert && lines.length > 0 ? 'alert' : ''}">${renderLines(lines)}</td>`;
 }
 
 export function renderTable(rows, columnWidths) {
   const columns = columnWidths.map(
-    width => markup`<col style="width:${width}px">`,
+    width => buildHtml`<col style="width:${width}px">`,
   );
   const tableRows = rows.map(
     ({cells, height}) =>
-      markup`<tr style="height:${height}px">${cells.map(renderCell)}</tr>`,
+      buildHtml`<tr style="height:${height}px">${cells.map(renderCell)}</tr>`,
   );
-  return markup`<table class="grid">${columns}${tableRows}</table>`;
+  return buildHtml`<table class="grid">${columns}${tableRows}</table>`;
 }

@@ -1,6 +1,6 @@
 // The report breaks its own lines. No script runs while it prints and iOS has no
 // page counters, so only this tells how many pages a text takes.
-import {markup} from '../markup';
+import {buildHtml} from '../markup';
 import font from './font.json';
 import {TEXT_STYLES, WORD_SPACING_EM} from './metrics';
 
@@ -79,5 +79,7 @@ export function wrapText(text, style, maxWidth) {
 }
 
 export function renderLines(lines) {
-  return lines.map(({text, style}) => markup`<p class="${style}">${text}</p>`);
+  return lines.map(
+    ({text, style}) => buildHtml`<p class="${style}">${text}</p>`,
+  );
 }

@@ -33,7 +33,7 @@ export function ReportBody({report}) {
             tone="danger"
             title={t('report.preview.failed')}
             message={formatReportError(report.error, text)}>
-            <Button label={t('common.retry')} onPress={report.generate} />
+            <Button label={t('common.retry')} onPress={report.generateReport} />
           </EmptyState>
         </ScrollBody>
       );
@@ -47,7 +47,7 @@ export function ReportBody({report}) {
             message={t('report.preview.cancelledHint')}>
             <Button
               label={t('report.preview.generate')}
-              onPress={report.generate}
+              onPress={report.generateReport}
             />
           </EmptyState>
         </ScrollBody>
@@ -62,7 +62,7 @@ export function ReportBody({report}) {
             title={t('report.preview.generating')}
             message={t('report.preview.generatingHint')}
             fraction={report.progress ?? 0}
-            onCancel={report.cancel}
+            onCancel={report.cancelReport}
           />
         </ScrollBody>
       );

@@ -27,7 +27,10 @@ export function ReportPreviewScreen({route}) {
       header={<Header title={t('report.preview.title')} subtitle={subtitle} />}
       footer={
         report.status === 'done' && (
-          <ReportFooter result={report.result} onRegenerate={report.generate} />
+          <ReportFooter
+            result={report.result}
+            onRegenerate={report.generateReport}
+          />
         )
       }>
       <ReportScopePicker

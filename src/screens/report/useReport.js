@@ -14,7 +14,7 @@ export function useReport({jobId, isVisit}) {
   // A phone cannot stop printing, so the task may end later than the user's cancel.
   const [isCancelled, setIsCancelled] = useState(false);
 
-  const generate = useCallback(() => {
+  const generateReport = useCallback(() => {
     setIsCancelled(false);
     runTask(({reports}, options) =>
       isVisit
@@ -25,12 +25,12 @@ export function useReport({jobId, isVisit}) {
 
   useFocusEffect(
     useCallback(() => {
-      generate();
+      generateReport();
       return cancelTask;
-    }, [generate, cancelTask]),
+    }, [generateReport, cancelTask]),
   );
 
-  function cancel() {
+  function cancelReport() {
     cancelTask();
     setIsCancelled(true);
   }
@@ -40,7 +40,7 @@ export function useReport({jobId, isVisit}) {
     progress,
     result,
     error,
-    generate,
-    cancel,
+    generateReport,
+    cancelReport,
   };
 }
