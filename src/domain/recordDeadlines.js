@@ -1,17 +1,19 @@
-import {groupBy} from './groupBy';
-
 const OWNER_FIELDS = {client: 'clientId', property: 'propertyId'};
 
 // A client or property owns the cleaning deadlines of its tanks.
 const getOwnerField = type => OWNER_FIELDS[type] ?? 'recordId';
 
-/** Returns a Map from the id of each record of `types` to its `deadlines`, in their order. */
-export function indexDeadlines(deadlines, types) {
-  return new Map(
-    types
-      .map(getOwnerField)
-      .flatMap(fieldName => [...groupBy(deadlines, each => each[fieldName])]),
-  );
+/** Returns a Map from the id of each record of `types` to the first of its `deadlines`. */
+export function indexFirstDeadlines(deadlines, types) {
+  const index = new Map();
+  for (const fieldName of types.map(getOwnerField)) {
+    for (const deadline of deadlines) {
+      if (!index.has(deadline[fieldName])) {
+        index.set(deadline[fieldName], deadline);
+      }
+    }
+  }
+  return index;
 }
 
 /** Returns the `deadlines` of one record, in their order. */

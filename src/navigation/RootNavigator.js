@@ -7,9 +7,9 @@ import {JobsScreen} from '../screens/jobs/JobsScreen';
 import {RegistersScreen} from '../screens/registers/RegistersScreen';
 import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {useColors} from '../theme/ThemeContext';
+import {BackgroundWork} from './BackgroundWork';
 import {ROUTES} from './routes';
 import {TabBar} from './TabBar';
-import {useBackgroundWork} from './useBackgroundWork';
 
 const Tabs = createBottomTabNavigator();
 const Stack = createStackNavigator();
@@ -17,14 +17,18 @@ const Stack = createStackNavigator();
 const renderTabBar = props => <TabBar {...props} />;
 
 function TabNavigator() {
-  useBackgroundWork();
   return (
-    <Tabs.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
-      <Tabs.Screen name="Home" component={HomeScreen} />
-      <Tabs.Screen name="Jobs" component={JobsScreen} />
-      <Tabs.Screen name="Registers" component={RegistersScreen} />
-      <Tabs.Screen name="Settings" component={SettingsScreen} />
-    </Tabs.Navigator>
+    <>
+      <Tabs.Navigator
+        tabBar={renderTabBar}
+        screenOptions={{headerShown: false}}>
+        <Tabs.Screen name="Home" component={HomeScreen} />
+        <Tabs.Screen name="Jobs" component={JobsScreen} />
+        <Tabs.Screen name="Registers" component={RegistersScreen} />
+        <Tabs.Screen name="Settings" component={SettingsScreen} />
+      </Tabs.Navigator>
+      <BackgroundWork />
+    </>
   );
 }
 

@@ -97,9 +97,9 @@ export default {
         '鍵・バルブ・ポンプの場所など。作業画面に表示され、報告書には載りません。',
       tankName: '例：1号。2槽式は1槽ずつ登録します。',
       dimensions: '例：4×3×2 m',
-      lastCleanedOn: '次の作業が完了するまで、この日から期限を計算します。',
+      lastCleanedOn: '次回の清掃期限の起算日になります。',
       lastStoolTestOn: '実施日のみを記録し、結果は保存しません。',
-      lastInspectedOn: '次の点検を記録するまで、この日から期限を計算します。',
+      lastInspectedOn: '次回の点検期限の起算日になります。',
       registrationExpiry:
         '登録日の6年後が入ります。登録証明書に合わせて変更できます。',
     },

@@ -30,7 +30,7 @@ export default {
       worker: '従事者',
       equipment: '機械器具',
     },
-    headline: '担当するすべての物件を、この1台で',
+    headline: 'すべての物件をこの1台で',
     freeColumn: '無料',
     proColumn: 'Pro',
     unlimited: '無制限',
@@ -47,7 +47,7 @@ export default {
     restore: '購入を復元',
     seePlans: 'プランを見る',
     manage: '契約を管理',
-    manageHint: '変更・解約はストアで行います',
+    manageHint: 'ストアで変更・解約',
     welcome: 'タンカルテ Pro が有効になりました。ありがとうございます。',
     outcome: {
       pending:

@@ -1,14 +1,19 @@
 import {useNavigation} from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import X from 'lucide-react-native/icons/x';
-import {useMemo} from 'react';
+import {memo, useMemo} from 'react';
 import {Button} from '../../components/Button';
 import {Chip, ChipRow} from '../../components/Chips';
 import {EmptyState} from '../../components/EmptyState';
 import {GroupedList} from '../../components/GroupedList';
 import {groupBy} from '../../domain/groupBy';
 import {useText} from '../../languages/useText';
+import {BackupPrompt} from '../backup/BackupPrompt';
+import {RunningTimers} from '../jobs/RunningTimers';
+import {ReminderNotice} from '../shared/ReminderNotice';
+import {CurrentJobCard} from './CurrentJobCard';
 import {DeadlineRow} from './DeadlineRow';
+import {SetupChecklist} from './SetupChecklist';
 import {UrgencyCounts} from './UrgencyCounts';
 
 export const NO_FILTER = {type: null, urgency: null};
@@ -43,17 +48,26 @@ function NoMatches({onShowAll}) {
   );
 }
 
+function Prompts({setupProgress}) {
+  return (
+    <>
+      <ReminderNotice />
+      {setupProgress && <SetupChecklist progress={setupProgress} isCompact />}
+      <BackupPrompt />
+    </>
+  );
+}
+
 /**
- * The counts and the groups of `deadlines` under `filter`. `header` scrolls above
- * the counts, and `prompts` below them while nothing is filtered.
+ * The open job, then the counts and the groups of `deadlines` under `filter`.
+ * `setupProgress` is null once the set-up is finished.
  */
-export function DeadlineList({
+export const DeadlineList = memo(function DeadlineList({
   deadlines,
   today,
   filter,
   onChangeFilter,
-  header,
-  prompts,
+  setupProgress,
 }) {
   const {t} = useText();
   const {type, urgency} = filter;
@@ -73,6 +87,7 @@ export function DeadlineList({
     [deadlinesByUrgency, t, urgency],
   );
   const hasDeadlines = deadlines.length > 0;
+  const isFiltered = hasDeadlines && Boolean(type || urgency);
   const typeLabel = type && t(`deadlines.type.${type}`);
 
   return (
@@ -81,8 +96,9 @@ export function DeadlineList({
       renderRow={deadline => <DeadlineRow deadline={deadline} today={today} />}
       header={
         <>
-          {header}
-          {hasDeadlines && type && (
+          <RunningTimers />
+          <CurrentJobCard />
+          {isFiltered && type && (
             <ChipRow>
               <Chip
                 icon={X}
@@ -99,7 +115,7 @@ export function DeadlineList({
               onSelect={value => onChangeFilter({...filter, urgency: value})}
             />
           )}
-          {!type && !urgency && prompts}
+          {!isFiltered && <Prompts setupProgress={setupProgress} />}
         </>
       }
       empty={
@@ -111,4 +127,4 @@ export function DeadlineList({
       }
     />
   );
-}
+});

@@ -11,12 +11,7 @@ import {
   useGetSetupProgressQuery,
   useListDeadlinesQuery,
 } from '../../store/deadlinesApi';
-import {BackupPrompt} from '../backup/BackupPrompt';
-import {RunningTimers} from '../jobs/RunningTimers';
-import {ReminderNotice} from '../shared/ReminderNotice';
-import {CurrentJobCard} from './CurrentJobCard';
 import {DeadlineList, NO_FILTER} from './DeadlineList';
-import {SetupChecklist} from './SetupChecklist';
 import {TypeFilter} from './TypeFilter';
 import {Welcome} from './Welcome';
 
@@ -66,19 +61,7 @@ export function HomeScreen() {
         today={today}
         filter={filter}
         onChangeFilter={setFilter}
-        header={
-          <>
-            <RunningTimers />
-            <CurrentJobCard />
-          </>
-        }
-        prompts={
-          <>
-            <ReminderNotice />
-            {isSettingUp && <SetupChecklist progress={progress} isCompact />}
-            <BackupPrompt />
-          </>
-        }
+        setupProgress={isSettingUp ? progress : null}
       />
     );
   }

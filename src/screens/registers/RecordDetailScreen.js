@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {filterRecordDeadlines} from '../../domain/recordDeadlines';
 import {useToday} from '../../hooks/useToday';
 import {useText} from '../../languages/useText';
@@ -31,19 +32,26 @@ function useNoQueries() {
   return {};
 }
 
+// A save refetches the queries of every screen in the stack. Only changed data redraws.
+const LoadedDetail = memo(function LoadedDetail({type, deadlines, ...props}) {
+  const {Detail} = DETAILS[type];
+  return (
+    <Detail
+      {...props}
+      deadlines={filterRecordDeadlines(deadlines, type, props.record.id)}
+    />
+  );
+});
+
 function RecordDetail({type, id, deadlineType}) {
   const {t} = useText();
-  const {Detail, useQueries = useNoQueries} = DETAILS[type];
+  const {useQueries = useNoQueries} = DETAILS[type];
   const record = useGetRecordQuery({type, id});
   const deadlines = useListDeadlinesQuery(useToday());
   const query = combineQueries({record, deadlines, ...useQueries(id)});
   if (query.data?.record) {
     return (
-      <Detail
-        {...query.data}
-        deadlines={filterRecordDeadlines(deadlines.data, type, id)}
-        deadlineType={deadlineType}
-      />
+      <LoadedDetail type={type} deadlineType={deadlineType} {...query.data} />
     );
   }
   return (

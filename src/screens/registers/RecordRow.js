@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {ListRow} from '../../components/ListRow';
 import {useIsNarrow} from '../../hooks/useIsNarrow';
 import {usePushScreen} from '../../hooks/usePushScreen';
@@ -6,12 +7,16 @@ import {RECORD_ICONS} from '../../theme/recordIcons';
 import {getDueBadge, getDueTone} from './dueStatus';
 import {ROW_TEXTS} from './rowTexts';
 
-/** Opens a record's detail. `deadlines` are the record's own, most urgent first. */
-export function RecordRow({type, record, deadlines = [], today}) {
+/** Opens a record's detail. `deadline` is the record's most urgent one, if any. */
+export const RecordRow = memo(function RecordRow({
+  type,
+  record,
+  deadline,
+  today,
+}) {
   const text = useText();
   const pushScreen = usePushScreen();
   const isNarrow = useIsNarrow();
-  const [deadline] = deadlines;
   const isInactive = record.archivedAt || record.hasArchivedParent;
   return (
     <ListRow
@@ -19,7 +24,7 @@ export function RecordRow({type, record, deadlines = [], today}) {
       tone={isInactive ? 'neutral' : getDueTone(deadline)}
       badge={deadline && getDueBadge(deadline, today, text)}
       onPress={() => pushScreen('RecordDetail', {type, id: record.id})}
-      {...ROW_TEXTS[type](record, text, deadlines)}
+      {...ROW_TEXTS[type](record, text, deadline)}
     />
   );
-}
+});

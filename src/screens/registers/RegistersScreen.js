@@ -1,5 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import Store from 'lucide-react-native/icons/store';
+import {memo} from 'react';
 import {RowGroup} from '../../components/Card';
 import {TabHeader} from '../../components/Header';
 import {IconButton} from '../../components/IconButton';
@@ -7,6 +8,7 @@ import {ListRow} from '../../components/ListRow';
 import {QueryView} from '../../components/QueryView';
 import {Screen, ScrollBody} from '../../components/Screen';
 import {SectionTitle} from '../../components/SectionTitle';
+import {groupBy} from '../../domain/groupBy';
 import {useToday} from '../../hooks/useToday';
 import {useText} from '../../languages/useText';
 import {combineQueries} from '../../store/combineQueries';
@@ -21,19 +23,25 @@ import {getDueBadge, getDueTone, listAttentionBadges} from './dueStatus';
 
 const RESOURCE_TYPES = ['worker', 'equipment', 'chemical'];
 
-function RegisterOverview({counts, deadlines, firm, today, navigation}) {
+const RegisterOverview = memo(function RegisterOverview({
+  counts,
+  deadlines,
+  firm,
+  today,
+  navigation,
+}) {
   const text = useText();
   const {t, formatDate} = text;
-  const filterDeadlines = type =>
-    deadlines.filter(deadline => deadline.recordType === type);
+  const deadlinesByType = groupBy(deadlines, deadline => deadline.recordType);
+  const getDeadlines = type => deadlinesByType.get(type) ?? [];
   const openList = type => navigation.navigate('RecordList', {type});
-  const [registration] = filterDeadlines('registration');
+  const [registration] = getDeadlines('registration');
 
   const renderRegister = (type, rowProps) => (
     <ListRow
       key={type}
       icon={RECORD_ICONS[type]}
-      tone={getDueTone(filterDeadlines(type)[0])}
+      tone={getDueTone(getDeadlines(type)[0])}
       title={t(`registers.title.${type}`)}
       onPress={() => openList(type)}
       {...rowProps}
@@ -44,7 +52,7 @@ function RegisterOverview({counts, deadlines, firm, today, navigation}) {
     <ScrollBody>
       <ClientsCard
         counts={counts}
-        deadlines={filterDeadlines('tank')}
+        deadlines={getDeadlines('tank')}
         onPress={() => openList('client')}
       />
       <SectionTitle>{t('registers.resources')}</SectionTitle>
@@ -52,7 +60,7 @@ function RegisterOverview({counts, deadlines, firm, today, navigation}) {
         {RESOURCE_TYPES.map(type =>
           renderRegister(type, {
             subtitle: t(`registers.count.${type}`, {count: counts[type]}),
-            badge: listAttentionBadges(filterDeadlines(type), t)[0],
+            badge: listAttentionBadges(getDeadlines(type), t)[0],
           }),
         )}
       </RowGroup>
@@ -60,7 +68,9 @@ function RegisterOverview({counts, deadlines, firm, today, navigation}) {
       <RowGroup>
         {renderRegister('registration', {
           subtitle: registration
-            ? t('registers.validUntil', {date: formatDate(registration.dueOn)})
+            ? t('registers.validUntil', {
+                date: formatDate(registration.dueOn, 'compact'),
+              })
             : t('common.notSet'),
           badge: registration && getDueBadge(registration, today, text),
         })}
@@ -73,7 +83,7 @@ function RegisterOverview({counts, deadlines, firm, today, navigation}) {
       </RowGroup>
     </ScrollBody>
   );
-}
+});
 
 export function RegistersScreen({navigation}) {
   const {t} = useText();

@@ -2,7 +2,8 @@ import {toHours} from '../../domain/training';
 
 function formatDueDate(deadline, {t, formatDate}) {
   return (
-    deadline?.dueOn && t('registers.dueOn', {date: formatDate(deadline.dueOn)})
+    deadline?.dueOn &&
+    t('registers.dueOn', {date: formatDate(deadline.dueOn, 'compact')})
   );
 }
 
@@ -13,17 +14,13 @@ function formatWorkerDeadline(deadline, {t}) {
     : t(`registers.workerDeadlines.${deadline.deadlineType}`);
 }
 
-export function formatCapacity(capacityM3) {
-  return capacityM3 && `${capacityM3} m³`;
-}
-
-/** Each returns `{title, subtitle}` from `(record, text, deadlines)`. */
+/** Each returns `{title, subtitle}` from `(record, text, deadline)`. */
 export const ROW_TEXTS = {
   client: (client, {t}) => ({
     title: client.name,
     subtitle: t('registers.count.property', {count: client.propertyCount}),
   }),
-  property: (property, text, [deadline]) => ({
+  property: (property, text, deadline) => ({
     title: property.name,
     subtitle: text.joinDetails(
       text.t('registers.count.tank', {count: property.tankCount}),
@@ -32,21 +29,21 @@ export const ROW_TEXTS = {
         : formatDueDate(deadline, text),
     ),
   }),
-  tank: (tank, text, [deadline]) => ({
+  tank: (tank, text, deadline) => ({
     title: text.formatTank(tank),
     subtitle: text.joinDetails(
-      formatCapacity(tank.capacityM3),
+      text.formatCapacity(tank.capacityM3),
       formatDueDate(deadline, text),
     ),
   }),
-  worker: (worker, text, [deadline]) => ({
+  worker: (worker, text, deadline) => ({
     title: worker.name,
     subtitle: text.joinDetails(
       text.t(`terms.role.${worker.role}`),
       deadline && formatWorkerDeadline(deadline, text),
     ),
   }),
-  equipment: (equipment, text, [deadline]) => ({
+  equipment: (equipment, text, deadline) => ({
     title: equipment.name,
     subtitle: text.joinDetails(equipment.serial, formatDueDate(deadline, text)),
   }),
@@ -54,14 +51,14 @@ export const ROW_TEXTS = {
     title: chemical.name,
     subtitle: joinDetails(
       chemical.lot && t('common.lot', {lot: chemical.lot}),
-      formatDate(chemical.expiresOn),
+      formatDate(chemical.expiresOn, 'compact'),
     ),
   }),
   registration: (registration, {t, formatDate}) => ({
     title: registration.number,
     subtitle: t('registers.period', {
-      from: formatDate(registration.registeredOn),
-      to: formatDate(registration.expiresOn),
+      from: formatDate(registration.registeredOn, 'compact'),
+      to: formatDate(registration.expiresOn, 'compact'),
     }),
   }),
 };

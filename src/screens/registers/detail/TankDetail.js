@@ -12,7 +12,6 @@ import {useListTanksQuery} from '../../../store/registersApi';
 import {SEVERITY_TONES} from '../../../theme/palettes';
 import {StartJobAction} from '../../jobs/StartJobAction';
 import {JobRow} from '../../shared/JobRow';
-import {formatCapacity} from '../rowTexts';
 import {DetailLayout} from './DetailLayout';
 import {DueCard} from './DueCard';
 import {FactCard} from './FactCard';
@@ -56,7 +55,7 @@ export function TankDetail({
   defects,
   deadlines: [deadline],
 }) {
-  const {t, formatDate, formatTank, joinDetails} = useText();
+  const {t, formatCapacity, formatDate, formatTank, joinDetails} = useText();
   const cleanedOn = summary?.latestCleanedOn;
   const cleanedText = cleanedOn && formatDate(cleanedOn);
 

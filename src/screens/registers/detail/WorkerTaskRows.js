@@ -38,13 +38,17 @@ export function WorkerTaskRows({worker, deadlines}) {
   const certificateText = [
     certificateNo && t('registers.worker.number', {number: certificateNo}),
     certificateExpiry &&
-      t('registers.validUntil', {date: formatDate(certificateExpiry)}),
+      t('registers.validUntil', {
+        date: formatDate(certificateExpiry, 'compact'),
+      }),
   ]
     .filter(Boolean)
     .join('\n');
   const stoolTestText =
     lastStoolTestOn &&
-    t('registers.worker.lastTested', {date: formatDate(lastStoolTestOn)});
+    t('registers.worker.lastTested', {
+      date: formatDate(lastStoolTestOn, 'compact'),
+    });
   return (
     <RowGroup>
       {renderRow('certificate', certificateText)}

@@ -1,4 +1,4 @@
-import {indexDeadlines} from '../../../domain/recordDeadlines';
+import {indexFirstDeadlines} from '../../../domain/recordDeadlines';
 import {useToday} from '../../../hooks/useToday';
 import {useText} from '../../../languages/useText';
 import {RECORD_ICONS} from '../../../theme/recordIcons';
@@ -9,14 +9,14 @@ import {RecordRow} from '../RecordRow';
 export function useChildList(type, records, deadlines) {
   const {t} = useText();
   const today = useToday();
-  const deadlineIndex = indexDeadlines(deadlines, [type]);
+  const deadlineIndex = indexFirstDeadlines(deadlines, [type]);
   return {
     sections: splitByArchive(records, t(`registers.title.${type}`), t),
     renderRow: record => (
       <RecordRow
         type={type}
         record={record}
-        deadlines={deadlineIndex.get(record.id)}
+        deadline={deadlineIndex.get(record.id)}
         today={today}
       />
     ),

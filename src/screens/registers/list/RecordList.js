@@ -1,10 +1,10 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import {useDeferredValue, useMemo, useState} from 'react';
+import {memo, useDeferredValue, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {EmptyState} from '../../../components/EmptyState';
 import {GroupedList} from '../../../components/GroupedList';
 import {SearchField} from '../../../components/SearchField';
-import {indexDeadlines} from '../../../domain/recordDeadlines';
+import {indexFirstDeadlines} from '../../../domain/recordDeadlines';
 import {useToday} from '../../../hooks/useToday';
 import {useText} from '../../../languages/useText';
 import {SPACING} from '../../../theme/metrics';
@@ -13,7 +13,12 @@ import {RecordRow} from '../RecordRow';
 import {createListSections, prepareEntries} from './listSections';
 
 /** The searchable rows of a register. `properties` is given for the clients only. */
-export function RecordList({type, records, properties, deadlines}) {
+export const RecordList = memo(function RecordList({
+  type,
+  records,
+  properties,
+  deadlines,
+}) {
   const {t} = useText();
   const today = useToday();
   const [typedText, setTypedText] = useState('');
@@ -23,7 +28,8 @@ export function RecordList({type, records, properties, deadlines}) {
     [type, records, properties],
   );
   const deadlineIndex = useMemo(
-    () => indexDeadlines(deadlines, properties ? [type, 'property'] : [type]),
+    () =>
+      indexFirstDeadlines(deadlines, properties ? [type, 'property'] : [type]),
     [deadlines, properties, type],
   );
   const sections = useMemo(
@@ -51,7 +57,7 @@ export function RecordList({type, records, properties, deadlines}) {
           <RecordRow
             type={entry.type}
             record={entry}
-            deadlines={deadlineIndex.get(entry.id)}
+            deadline={deadlineIndex.get(entry.id)}
             today={today}
           />
         )}
@@ -65,7 +71,7 @@ export function RecordList({type, records, properties, deadlines}) {
       />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tools: {

@@ -4,11 +4,12 @@ import {useReminderPlanning} from '../hooks/useReminders';
 import {useTimerNotifications} from '../hooks/useTimerNotifications';
 import {useNotificationPresses} from './useNotificationPresses';
 
-/** Work that runs for as long as the app does, whichever screen shows. */
-export function useBackgroundWork() {
+/** Work that runs for as long as the app does. A component, so that its queries redraw nothing. */
+export function BackgroundWork() {
   useEntitlementRefresh();
   useReminderPlanning();
   useTimerNotifications();
   useNotificationPresses();
   useFileCleanup();
+  return null;
 }
