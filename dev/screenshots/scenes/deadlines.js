@@ -20,6 +20,34 @@ async function addDueTank({services}) {
   });
 }
 
+/** Relaunches slowly, and applies `storageFault` once Home is loading. */
+function createHomeFaultScene(name, storageFault) {
+  return {
+    name,
+    options: {data: 'fresh'},
+    async openScene({page, setControls, restartApp}) {
+      await setControls({storageFault: 'slow'});
+      await restartApp();
+      await page.getByRole('tab').first().waitFor({timeout: 60000});
+      await setControls({storageFault});
+    },
+  };
+}
+
+/** Taps a notification that opens the record `{type, id}`. */
+async function pressRecordNotification({getAdapters}, record) {
+  const {clock, notifications} = getAdapters();
+  await notifications.scheduleNotification({
+    id: 'scene',
+    title: 'Reminder',
+    body: 'Reminder',
+    timestamp: clock.getNow().getTime() + 60000,
+    channel: {id: 'deadlines', name: 'Deadlines'},
+    data: {route: 'RecordDetail', params: JSON.stringify(record)},
+  });
+  notifications.pressNotification('scene');
+}
+
 const NOW = '2027-01-10T08:00:00';
 const SAMPLE = {data: 'sample', now: NOW};
 
@@ -59,6 +87,20 @@ export const scenes = [
         .click();
     },
   },
+  createHomeFaultScene('home-loading', 'stalled'),
+  createHomeFaultScene('home-error', 'failing'),
+  {
+    name: 'notification-deleted-record',
+    options: {data: 'fresh'},
+    openScene: session =>
+      pressRecordNotification(session, {type: 'tank', id: 'deleted'}),
+  },
+  {
+    name: 'crash',
+    options: {data: 'fresh'},
+    openScene: session =>
+      pressRecordNotification(session, {type: 'unknown', id: 'unknown'}),
+  },
   {
     name: 'settings',
     options: SAMPLE,
@@ -74,6 +116,11 @@ export const scenes = [
   {
     name: 'settings-reminders',
     options: {data: 'fresh'},
+    openScene: session => openSettingsRow(session, 'reminderSettings.title'),
+  },
+  {
+    name: 'settings-reminders-denied',
+    options: {...SAMPLE, arePermissionsDenied: true},
     openScene: session => openSettingsRow(session, 'reminderSettings.title'),
   },
   {

@@ -64,6 +64,11 @@ export const scenes = [
   createScene('tank-delete', 'sample', toAction(toTank, 'common.delete')),
   createScene('tank-form', 'sample', toAction(toTank, 'common.edit')),
   createScene('property-form', 'sample', toAction(toProperty, 'common.edit')),
+  createScene(
+    'property-picker',
+    'sample',
+    toAction(toAction(toTank, 'common.edit'), 'registers.fields.propertyId'),
+  ),
   createScene('workers', 'sample', toWorkers),
   createScene('supervisor', 'sample', toSupervisor),
   createScene('worker-short', 'sample', toRecord(toWorkers, 'Sato', '佐藤')),

@@ -1,3 +1,5 @@
+import {tapButton, tapControl, tapRow} from '../../flows/controls';
+
 async function openSubscription({page, t}) {
   await page.getByRole('tab', {name: t('tabs.Settings')}).click();
   await page.getByRole('button', {name: t('subscription.title')}).click();
@@ -22,7 +24,30 @@ function createPaywallScene(name, controls, buttonKey) {
   };
 }
 
+/** Adds a record of `type` from its list, in a sample firm that has reached the limits. */
+function createLimitScene(name, billingStatus, type, openList) {
+  return {
+    name: `paywall-${name}`,
+    options: {data: 'sample', billingStatus},
+    async openScene(session) {
+      const {t} = session;
+      await tapControl(session, 'tab', t('tabs.Registers'));
+      await tapRow(session, t('registers.title.client'));
+      await openList?.(session);
+      await tapButton(session, `registers.add.${type}`);
+    },
+  };
+}
+
+const openClient = session =>
+  tapRow(
+    session,
+    session.language === 'ja' ? 'さくらエステート' : 'Sakura Estate',
+  );
+
 export const scenes = [
+  createLimitScene('client-limit', 'free', 'client'),
+  createLimitScene('lapsed-limit', 'lapsed', 'property', openClient),
   ...['free', 'pro', 'lapsed'].map(billingStatus => ({
     name: `subscription-${billingStatus}`,
     options: {

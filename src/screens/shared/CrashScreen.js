@@ -1,4 +1,5 @@
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import {StyleSheet} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
@@ -16,7 +17,7 @@ export function CrashScreen({error, onRetry}) {
           tone="warning"
           title={t('common.crashTitle')}
           message={t('common.crashMessage')}>
-          <AppText variant="secondary" selectable>
+          <AppText variant="secondary" selectable style={styles.details}>
             {error.message}
           </AppText>
         </EmptyState>
@@ -24,3 +25,5 @@ export function CrashScreen({error, onRetry}) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({details: {textAlign: 'center'}});
