@@ -9,6 +9,9 @@ test.each([
   ['full-width letters and digits', 'ABC 12', 'ａｂｃ１２'],
   ['katakana against hiragana', 'さくらコート', 'サクラこーと'],
   ['half-width katakana', 'ひかりビル', 'ﾋﾞﾙ'],
+  ['variant kanji', '髙橋ビル', '高橋'],
+  ['the size of ケ', '霞ヶ関', '霞ケ関'],
+  ['the kind of hyphen', '2027-0001', '2027−0001'],
   ['spaces in a name', '青葉　ハイツ', '青葉ハイツ'],
   ['the order of terms', '青葉ハイツ', 'ハイツ　青葉'],
 ])('a search ignores %s', (difference, text, query) => {

@@ -1,11 +1,19 @@
 const KATAKANA_PATTERN = /[ァ-ヶ]/g;
 const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
 
-/** Removes the differences in case, character width, kana script and spacing. */
+// Forms that names and addresses use, and what people type for them.
+const VARIANT_FORMS = {髙: '高', 﨑: '崎', ヶ: 'ケ', '‐': '-', '−': '-'};
+const VARIANT_PATTERN = new RegExp(
+  `[${Object.keys(VARIANT_FORMS).join('')}]`,
+  'g',
+);
+
+/** Removes the differences in case, character width, kana script, variant forms and spacing. */
 export function normalizeSearchText(text) {
   return text
     .normalize('NFKC')
     .toLowerCase()
+    .replace(VARIANT_PATTERN, character => VARIANT_FORMS[character])
     .replace(KATAKANA_PATTERN, character =>
       String.fromCharCode(
         character.charCodeAt(0) - KATAKANA_TO_HIRAGANA_OFFSET,

@@ -86,12 +86,15 @@ test.each([
   expect(parseCell('capacityM3', text, CONTEXT)).toBe(expectedCapacity);
 });
 
-test.each(['容量（L）', 'Capacity (litres)', '容量[ℓ]'])(
-  'a plain number under %j is in litres',
-  header => {
-    expect(parseCell('capacityM3', '24000', {...CONTEXT, header})).toBe(24);
-  },
-);
+test.each([
+  '容量（L）',
+  'Capacity (litres)',
+  '容量[ℓ]',
+  '容量L',
+  'Capacity / l',
+])('a plain number under %j is in litres', header => {
+  expect(parseCell('capacityM3', '24000', {...CONTEXT, header})).toBe(24);
+});
 
 test.each([
   ['1,200', 'unreadable_capacity'],
@@ -110,6 +113,8 @@ test.each([
 test.each([
   ['受水槽', 'receiving'],
   ['地下受水槽', 'receiving'],
+  ['受', 'receiving'],
+  ['高', 'elevated'],
   ['RECEIVING', 'receiving'],
   ['高置水槽', 'elevated'],
   ['高架水槽', 'elevated'],

@@ -11,6 +11,15 @@ const encodeCp932 = text =>
 const rewriteCells = (text, editRows, options) =>
   Papa.unparse(editRows(Papa.parse(text.trim()).data), options);
 
+const replaceRepeats = (text, mark) =>
+  rewriteCells(text, rows =>
+    rows.map((cells, rowIndex) =>
+      cells.map((cell, index) =>
+        cell && cell === rows[rowIndex - 1]?.[index] ? mark : cell,
+      ),
+    ),
+  );
+
 const VARIANTS = {
   'a byte order mark': text => `\ufeff${text}`,
   'CRLF line ends': text => text.replaceAll('\n', '\r\n'),
@@ -38,6 +47,20 @@ const VARIANTS = {
       rows.map((cells, index) => [index || 'No.', ...cells]),
     ),
   'a total row': text => `${text},合計,,,,,77.25,,,\n`,
+  'a total row in full-width digits': text =>
+    `${text},合\u3000計,,,４基,,７７．２５㎥,,,\n`,
+  'a footnote': text => `${text},※2026年12月現在\n,以下余白\n`,
+  'numbered rows that are still unused': text =>
+    rewriteCells(text, rows =>
+      [...rows, [], []].map((cells, index) => [index || 'No.', ...cells]),
+    ),
+  'ditto marks': text => replaceRepeats(text, '〃'),
+  '同上 for a repeated cell': text => replaceRepeats(text, '同上'),
+  'dashes in empty cells': text =>
+    rewriteCells(text, rows =>
+      rows.map(cells => cells.map(cell => cell || '－')),
+    ),
+  'an end-of-file character': text => encodeCp932(`${text}\u001a`),
   'a repeated header': text => `${text}${text.split('\n')[0]}\n`,
 };
 
@@ -143,6 +166,9 @@ test.each([
     Buffer.from('89504e470d0a1a0a0000000d4948445200000001', 'hex'),
     'import_not_csv',
   ],
+  ['a NUL in a name', '物件名,材質\n青葉,F\0RP\n', 'import_not_csv'],
+  ['a control character', 'Property\n青\u0001葉', 'import_control_character'],
+  ['an escape character', '物件名\n\u001b[1m青葉', 'import_control_character'],
   ['an empty file', '', 'import_empty'],
   ['a file of empty rows', ',,\n\n', 'import_empty'],
   ['a header alone', 'Property,Kind\n', 'import_no_rows'],

@@ -8,13 +8,14 @@ import {parseSpreadsheetDate} from './spreadsheetDates';
 const TEXT_SCHEMA = createTextSchema();
 const FORMULA_ERROR_PATTERN =
   /^#(n\/a|ref!|value!|name\?|div\/0!|num!|null!|#{2,})$/i;
-// What people type for "no value" where a kind, number or date belongs.
+// What people type for "no value": in any cell, and where a kind, number or date belongs.
+const DASH_PATTERN = /^[-‐−–—―─ー－ｰ]+$/;
 const PLACEHOLDER_PATTERN =
-  /^([-‐−–—―ー?]*|n\/?a|none|null|unknown|なし|無し|不明|未定|未実施|未清掃)$/;
+  /^(\?+|n\/?a|none|null|unknown|なし|無し|不明|未定|未実施|未清掃)$/;
 
 const KIND_PATTERNS = {
-  receiving: /受水|receiving/,
-  elevated: /高置|高架|elevated/,
+  receiving: /受水|^受$|receiving/,
+  elevated: /高置|高架|^高$|elevated/,
 };
 
 const AMOUNT_PATTERN = /^([\d.,-]+(?:e[+-]\d+)?)\s*(\S*)$/;
@@ -23,7 +24,7 @@ const THOUSANDS_PATTERN = /^\d{1,3}(,\d{3})+(\.\d+)?$/;
 // A tonne of water is a cubic metre.
 const CUBIC_METRE_PATTERN = /^(m\^?3|立米|立方メートル|t|トン|kl)$/;
 const LITRE_PATTERN = /^(l|litres?|liters?|リットル)$/;
-const HEADER_UNIT_PATTERN = /([a-z]+|リットル)\s*[)\]】]/;
+const HEADER_UNIT_PATTERN = /([a-z]+|リットル)\s*([)\]】]|$)/;
 
 const normalizeValue = text => text.normalize('NFKC').toLowerCase().trim();
 
@@ -93,11 +94,11 @@ export function parseCell(field, text, context) {
   if (FORMULA_ERROR_PATTERN.test(text)) {
     throw new AppError('formula_error');
   }
-  if (field === 'propertyName' && text === '') {
+  // The length limit also bounds the time that the patterns take.
+  const value = DASH_PATTERN.test(text) ? null : parseInput(TEXT_SCHEMA, text);
+  if (value === null && field === 'propertyName') {
     throw new AppError('missing_property');
   }
-  // The length limit also bounds the time that the patterns take.
-  const value = parseInput(TEXT_SCHEMA, text);
   if (value === null || !(field in VALUE_PARSERS)) {
     return value;
   }

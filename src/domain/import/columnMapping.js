@@ -8,17 +8,18 @@ export const MAX_HEADER_INDEX = 30;
 // When two headers name one field, the earlier name in its list wins.
 const HEADER_NAMES = {
   clientName:
-    'client, client name, customer, customer name, 顧客名, 顧客, 得意先名, 得意先, 取引先名, 取引先',
+    'client, client name, customer, customer name, 顧客名, 顧客, 顧客名称, お客様名, 得意先名, 得意先, 取引先名, 取引先',
   propertyName:
-    'property, property name, building, building name, 物件名, 物件, 物件名称, 建物名, 建物名称, 施設名',
-  location: 'location, address, 所在地, 物件所在地, 物件住所, 住所',
+    'property, property name, building, building name, 物件名, 物件, 物件名称, 建物名, 建物名称, 建築物名, 建築物の名称, 施設名, 施設名称, 現場名, マンション名, ビル名',
+  location:
+    'location, address, 所在地, 物件所在地, 物件住所, 建物住所, 現場住所, 住所',
   tankName: 'tank name, tank, 水槽名, 貯水槽名, 水槽名称, 貯水槽の名称',
-  kind: 'kind, tank kind, tank type, type, 水槽種別, 水槽の種類, 種別, 種類',
+  kind: 'kind, tank kind, tank type, type, 水槽種別, 貯水槽種別, 水槽の種類, 貯水槽の種類, 水槽区分, 種別, 種類',
   material: 'material, 材質',
-  capacityM3: 'effective capacity, capacity, volume, 有効容量, 容量',
+  capacityM3: 'effective capacity, capacity, volume, 有効容量, 水槽容量, 容量',
   dimensions: 'dimensions, dimension, 寸法',
   lastCleanedOn:
-    'last cleaned, last cleaned on, last cleaned date, last cleaning, last cleaning date, 前回清掃日, 最終清掃日, 前回清掃, 前回清掃年月日',
+    'last cleaned, last cleaned on, last cleaned date, last cleaning, last cleaning date, 前回清掃日, 最終清掃日, 前回清掃, 前回清掃年月日, 前回実施日, 前回作業日',
   contact: 'contact, phone, 連絡先, 電話番号, 電話, tel',
 };
 

@@ -2,24 +2,8 @@ import {AppError} from '../AppError';
 import {findKindInName, parseCell} from './cellValues';
 import {IMPORT_FIELDS, describeColumns, getHeaderCells} from './columnMapping';
 
-const TOTAL_PATTERN = /^((grand |sub)?totals?|[合小総]?\s*計):?$/i;
-const SUM_PATTERN = /^[\d.,]+ ?(m3|m³|㎥|件|基)?$/;
-
-function isTotalRow(cells) {
-  const [label, ...sums] = cells.filter(Boolean);
-  return TOTAL_PATTERN.test(label) && sums.every(sum => SUM_PATTERN.test(sum));
-}
-
-/** A total, or the header again at the top of a printed page. */
-function isLayoutRow(cells, headerCells) {
-  return (
-    isTotalRow(cells) ||
-    cells.every((cell, index) => cell === (headerCells[index] ?? ''))
-  );
-}
-
 /**
- * Returns `parseRows(batch)` for the rows under the header of `sheetRows`. It
+ * Returns `parseRows(batch)` for the data rows of `sheetRows`. It
  * gives `{rows, errors}`; a row with an error is not among `rows`. An error is
  * `{rowNumber, column, text, code, details}`.
  */
@@ -65,9 +49,7 @@ export function createRowParser(sheetRows, {headerIndex, columns}, today) {
   }
 
   return function parseRows(batch) {
-    const results = batch
-      .filter(({cells}) => !isLayoutRow(cells, headerCells))
-      .map(parseRow);
+    const results = batch.map(parseRow);
     return {
       rows: results.flatMap(({row, errors}) => (errors.length > 0 ? [] : row)),
       errors: results.flatMap(({errors}) => errors),

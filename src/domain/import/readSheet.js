@@ -8,7 +8,9 @@ export const MAX_FILE_MEGABYTES = 10;
 export const MAX_ROW_COUNT = 20000;
 
 const DELIMITERS = [',', '\t', ';'];
-const EMPTY_ROW_CHARACTERS = new Set([...DELIMITERS, '\r', '\n']);
+// Older business software ends a file with U+001A.
+const EMPTY_ROW_CHARACTERS = new Set([...DELIMITERS, '\r', '\n', '\u001a']);
+const CONTROL_CHARACTER_PATTERN = /[^\s -\uffff]/;
 
 const cleanCell = text => unescapeFormula(text.trim());
 
@@ -60,6 +62,24 @@ function findDelimiter(text) {
   return candidates[0].delimiter;
 }
 
+/** After any of these faults, the other rows cannot be trusted either. */
+function assertReadable(rows) {
+  for (const {rowNumber, cells, hasInvalidQuotes} of rows) {
+    // A control character misleads the decoder about the whole file's encoding.
+    if (CONTROL_CHARACTER_PATTERN.test(cells.join(''))) {
+      throw new AppError('import_control_character', {rowNumber});
+    }
+    // Papa reads on to the next quote.
+    if (hasInvalidQuotes) {
+      throw new AppError('import_invalid_quotes', {rowNumber});
+    }
+  }
+  // Bytes that were wrongly decoded as UTF-16 have no line breaks.
+  if (rows.length === 1 && findHeader(rows).fieldCount === 0) {
+    throw new AppError('import_not_csv');
+  }
+}
+
 /** Returns the non-empty rows of a CSV file as `[{rowNumber, cells}]`, or throws an `AppError`. */
 export function readSheet(bytes) {
   const decodedText = Encoding.convert(bytes, {
@@ -74,13 +94,7 @@ export function readSheet(bytes) {
 
   const maxRowCount = MAX_ROW_COUNT + MAX_HEADER_INDEX + 1;
   const rows = splitRows(text, findDelimiter(text), maxRowCount);
-  // Papa reads on to the next quote, so the rows that follow cannot be trusted.
-  const invalidRow = rows.find(row => row.hasInvalidQuotes);
-  if (invalidRow) {
-    throw new AppError('import_invalid_quotes', {
-      rowNumber: invalidRow.rowNumber,
-    });
-  }
+  assertReadable(rows);
   if (rows.length - findHeader(rows).headerIndex - 1 > MAX_ROW_COUNT) {
     throw new AppError('import_too_many_rows', {maxRowCount: MAX_ROW_COUNT});
   }

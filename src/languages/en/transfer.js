@@ -133,7 +133,9 @@ export default {
     import_workbook:
       'This is an Excel workbook. In Excel, choose File, Save As, then “CSV UTF-8”, and choose that file here.',
     import_not_csv:
-      'This is not a CSV file. Save the sheet as CSV, and choose that file here.',
+      'This file is not CSV text, or it holds control characters. In Excel, save the sheet as “CSV UTF-8”, and choose that file here.',
+    import_control_character:
+      'Row {{rowNumber}} holds an invisible control character. Retype that row, or clean it with Excel’s CLEAN function.',
     import_empty: 'The file is empty.',
     import_no_rows: 'The file has a header, but no rows under it.',
     import_too_large:

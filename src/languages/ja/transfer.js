@@ -127,7 +127,9 @@ export default {
     import_workbook:
       'Excelブック形式のファイルです。Excelの「ファイル」→「名前を付けて保存」で「CSV UTF-8」を選んで保存し、そのファイルを選択してください。',
     import_not_csv:
-      'CSVファイルではありません。CSV形式で保存したファイルを選択してください。',
+      'CSV形式ではないか、制御文字を含むファイルです。Excelで「CSV UTF-8」を選んで保存し、そのファイルを選択してください。',
+    import_control_character:
+      '{{rowNumber}}行目に、表示されない制御文字があります。その行を入力し直すか、ExcelのCLEAN関数で取り除いてください。',
     import_empty: 'ファイルにデータがありません。',
     import_no_rows: '見出しの下にデータの行がありません。',
     import_too_large:
@@ -140,7 +142,7 @@ export default {
     duplicate_column:
       '「{{column}}」の列が複数あります。取り込む列を選んでください。',
     missing_property:
-      '物件名が空欄です。セルを結合している場合も、すべての行に入力してください。',
+      '物件名が空欄です。セルの結合は解除し、すべての行に物件名か「〃」を入力してください。',
     extra_cell:
       '見出しよりセルが多い行です。列に見出しを付けるか、カンマを含む文字を引用符で囲んでください。',
     formula_error: 'このセルは表計算ソフトでエラーになっています。',

@@ -4,6 +4,7 @@ import {splitIntoBatches} from '../../database/rows';
 import {AppError} from '../../domain/AppError';
 import {toDate, toTimestamp} from '../../domain/dates';
 import {findIgnoredColumns} from '../../domain/import/columnMapping';
+import {listDataRows} from '../../domain/import/dataRows';
 import {planImport} from '../../domain/import/importPlan';
 import {createRowParser} from '../../domain/import/importRows';
 import {MAX_FILE_MEGABYTES, readSheet} from '../../domain/import/readSheet';
@@ -68,7 +69,7 @@ export function createCsvImportService({adapters, database, limits}) {
     }
     const today = toDate(clock.getNow());
     const parseBatch = createRowParser(sheetRows, mapping, today);
-    const batches = splitIntoBatches(sheetRows.slice(mapping.headerIndex + 1));
+    const batches = splitIntoBatches(listDataRows(sheetRows, mapping));
     if (batches.length === 0) {
       throw new AppError('import_no_rows');
     }
