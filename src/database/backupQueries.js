@@ -1,19 +1,12 @@
+import {COUNT_NAMES} from '../domain/backupFormat';
 import {getDeviceState, setDeviceState} from './keyValues';
+import {selectRowCounts} from './rowCounts';
 import {createPlaceholders, splitIntoBatches} from './rows';
 
 const LAST_BACKUP_KEY = 'lastBackupAt';
 
 export function selectContentCounts(database) {
-  return database.selectOne(
-    `SELECT (SELECT COUNT(*) FROM clients) AS clients,
-      (SELECT COUNT(*) FROM properties) AS properties,
-      (SELECT COUNT(*) FROM tanks) AS tanks,
-      (SELECT COUNT(*) FROM jobs) AS jobs,
-      (SELECT COUNT(*) FROM photos) AS photos,
-      (SELECT COUNT(*) FROM workers) AS workers,
-      (SELECT COUNT(*) FROM equipment) AS equipment,
-      (SELECT COUNT(*) FROM chemicals) AS chemicals`,
-  );
+  return selectRowCounts(database, COUNT_NAMES);
 }
 
 export async function selectStoredByteCounts(database) {

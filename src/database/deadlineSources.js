@@ -1,3 +1,4 @@
+import {LATEST_INSPECTION_SQL} from './equipment';
 import {selectRecords} from './records';
 import {selectActiveTanks} from './tanks';
 
@@ -6,15 +7,9 @@ async function selectActiveRecords(database, type) {
   return records.filter(record => record.archivedAt === null);
 }
 
-/** `latestInspectedOn` is the later of the entered date and the last logged inspection. */
 function selectActiveEquipment(database) {
   return database.selectAll(
-    `SELECT id, name, cycle_days,
-      NULLIF(MAX(
-        COALESCE(last_inspected_on, ''),
-        COALESCE((SELECT MAX(date) FROM equipment_inspections
-          WHERE equipment_id = equipment.id), '')
-      ), '') AS latest_inspected_on
+    `SELECT id, name, cycle_days, ${LATEST_INSPECTION_SQL} AS latest_inspected_on
     FROM equipment WHERE archived_at IS NULL ORDER BY rowid`,
   );
 }

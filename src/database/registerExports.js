@@ -1,4 +1,5 @@
 import {calculateNextDueDate} from '../domain/dueDates';
+import {LATEST_INSPECTION_SQL} from './equipment';
 import {selectTankSummaries} from './tanks';
 
 // Each result column is named after a column of `REGISTER_TABLES`.
@@ -20,9 +21,7 @@ const REGISTER_QUERIES = {
   trainings: `SELECT trainings.*, date AS trained_on, name AS worker_name
     FROM trainings JOIN workers ON workers.id = worker_id ORDER BY date, trainings.rowid`,
   equipment: `SELECT id AS equipment_id, name AS equipment_name, serial, cycle_days,
-      archived_at, (SELECT MAX(date) FROM (
-        SELECT date FROM equipment_inspections WHERE equipment_id = equipment.id
-        UNION ALL SELECT equipment.last_inspected_on)) AS last_inspected_on
+      archived_at, ${LATEST_INSPECTION_SQL} AS last_inspected_on
     FROM equipment ORDER BY rowid`,
   inspections: `SELECT equipment_inspections.*, date AS inspected_on, name AS equipment_name
     FROM equipment_inspections JOIN equipment ON equipment.id = equipment_id

@@ -1,5 +1,6 @@
 // Single-table statements. Table and field names come from code, never from
 // users; every value is a bound parameter.
+import {splitIntoGroups} from '../domain/splitIntoGroups';
 import {toColumnName} from './columnNames';
 
 const MAX_PARAMETER_COUNT = 999;
@@ -7,11 +8,7 @@ const MAX_PARAMETER_COUNT = 999;
 /** Splits `items` so that no batch binds more parameters than SQLite allows. */
 export function splitIntoBatches(items, parametersPerItem = 1) {
   const batchSize = Math.floor(MAX_PARAMETER_COUNT / parametersPerItem);
-  const batches = [];
-  for (let index = 0; index < items.length; index += batchSize) {
-    batches.push(items.slice(index, index + batchSize));
-  }
-  return batches;
+  return splitIntoGroups(items, batchSize);
 }
 
 export function createPlaceholders(values) {

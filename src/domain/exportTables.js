@@ -12,7 +12,8 @@ export const TEMPLATE_COLUMNS = [
   'contact',
 ];
 
-const JOB_COLUMNS = [
+/** The columns that name the job in each of its files. */
+export const JOB_COLUMNS = [
   'reportNumber',
   'workDate',
   'clientName',

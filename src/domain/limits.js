@@ -18,3 +18,10 @@ const PLAN_LIMITS = {
 export function getLimits(entitlement) {
   return PLAN_LIMITS[getPlan(entitlement)];
 }
+
+/** Returns the types whose count rises from `initialCounts` to `counts` and passes its limit. */
+export function findExceededTypes(limits, initialCounts, counts) {
+  return Object.keys(limits).filter(
+    type => counts[type] > limits[type] && counts[type] > initialCounts[type],
+  );
+}

@@ -18,3 +18,7 @@ export function createPaths({documentsDirectory, cacheDirectory}) {
 export function getParentDirectory(path) {
   return path.slice(0, path.lastIndexOf('/'));
 }
+
+export function getFileName(path) {
+  return path.slice(path.lastIndexOf('/') + 1);
+}

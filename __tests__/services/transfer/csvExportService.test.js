@@ -147,14 +147,17 @@ test('an unmeasured point has an empty value and an empty result', async () => {
 });
 
 test('the job ledger holds the jobs of its filter, oldest first', async () => {
-  const {services} = await openServices();
+  const {device, services} = await openServices();
   for (const workDate of ['2026-09-01', '2025-12-31', '2026-03-01']) {
     await createDraftJob(services, {workDate});
   }
-  const text = await services.csvExport.createJobLedgerCsv({
+  const path = `${device.dataDirectory}/ledger.csv`;
+  await services.csvExport.writeJobLedger({
     filter: {fromDate: '2026-01-01'},
     language: 'ja',
+    path,
   });
+  const text = fs.readFileSync(path, 'utf8');
   expect(parseCsvRecords(text).map(job => job['作業日'])).toEqual([
     '2026-03-01',
     '2026-09-01',
@@ -181,4 +184,14 @@ test('a cancel stops the export', async () => {
   await expect(services.csvExport.exportTables(request)).rejects.toThrow(
     'cancelled',
   );
+});
+
+test('the count of each table is the number of rows in its file', async () => {
+  const {services} = await openServices();
+  await createDraftJob(services);
+  const rowCounts = {};
+  for (const table of ALL_TABLES) {
+    rowCounts[table] = (await exportRecords(services, table)).length;
+  }
+  expect(await services.csvExport.countRecords()).toEqual(rowCounts);
 });

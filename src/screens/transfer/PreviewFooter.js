@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useSelector} from 'react-redux';
 import {Button} from '../../components/Button';
 import {Notice} from '../../components/Notice';
-import {getLimits} from '../../domain/limits';
+import {findExceededTypes, getLimits} from '../../domain/limits';
 import {useText} from '../../languages/useText';
 import {selectEntitlement} from '../../store/entitlementSlice';
 
@@ -12,14 +12,17 @@ export function PreviewFooter({preview, onImport, onChooseFile}) {
   const navigation = useNavigation();
   const limits = getLimits(useSelector(selectEntitlement));
   const {newRows, addedCounts, currentCounts} = preview;
-  const getTotal = type => currentCounts[type] + addedCounts[type];
-  const passedTypes = Object.keys(addedCounts).filter(
-    type => addedCounts[type] > 0 && getTotal(type) > limits[type],
+  const totalCounts = Object.fromEntries(
+    Object.entries(addedCounts).map(([type, count]) => [
+      type,
+      currentCounts[type] + count,
+    ]),
   );
-  const formatCounts = getCount =>
+  const exceededTypes = findExceededTypes(limits, currentCounts, totalCounts);
+  const formatCounts = counts =>
     joinList(
-      passedTypes.map(type =>
-        t(`csvImport.counts.${type}`, {count: getCount(type)}),
+      exceededTypes.map(type =>
+        t(`csvImport.counts.${type}`, {count: counts[type]}),
       ),
     );
 
@@ -32,7 +35,7 @@ export function PreviewFooter({preview, onImport, onChooseFile}) {
       />
     );
   }
-  if (passedTypes.length === 0) {
+  if (exceededTypes.length === 0) {
     return (
       <Button
         label={t('csvImport.importRows', {count: newRows.length})}
@@ -46,13 +49,15 @@ export function PreviewFooter({preview, onImport, onChooseFile}) {
         tone="warning"
         title={t('csvImport.overLimit')}
         message={t('csvImport.overLimitMessage', {
-          totals: formatCounts(getTotal),
-          limits: formatCounts(type => limits[type]),
+          totals: formatCounts(totalCounts),
+          limits: formatCounts(limits),
         })}
       />
       <Button
         label={t('csvImport.seePlans')}
-        onPress={() => navigation.push('Paywall', {limitType: passedTypes[0]})}
+        onPress={() =>
+          navigation.push('Paywall', {limitType: exceededTypes[0]})
+        }
       />
     </>
   );

@@ -51,7 +51,7 @@ async function writeManifest(fileSystem, path, manifest) {
   }
 }
 
-/** Writes a backup at `targetPath`, and resolves its manifest. The caller holds the file lock. */
+/** Writes a backup at `targetPath`, and resolves `{manifest, file, byteSize}`. The caller holds the file lock. */
 export async function writeBackupArchive(
   context,
   {workDirectory, photoDirectory, targetPath, createdAt},
@@ -81,13 +81,13 @@ export async function writeBackupArchive(
     };
     await writeManifest(fileSystem, manifestPath, manifest);
     await fileSystem.deletePath(targetPath);
-    await context.exportFiles.writeZip({
+    const archive = await context.exportFiles.writeZip({
       sourcePaths: [manifestPath, snapshotPath, photoDirectory],
       targetPath,
       signal,
       onProgress: fraction => reportProgress(phase, fraction),
     });
-    return manifest;
+    return {manifest, ...archive};
   }
 
   // Damage is rare, so hashing runs beside the writing and a finding costs a rewrite.
@@ -100,8 +100,8 @@ export async function writeBackupArchive(
   });
   // Neither may outlive the lock when the other fails.
   await Promise.allSettled([writing, hashing]);
-  const [manifest, damagedPhotos] = await Promise.all([writing, hashing]);
+  const [backup, damagedPhotos] = await Promise.all([writing, hashing]);
   return damagedPhotos.length > 0
     ? writeArchive('rewrite', damagedPhotos)
-    : manifest;
+    : backup;
 }

@@ -54,18 +54,17 @@ export function createBackupService(context) {
 
     // The previous backup's temporary copy is as large as the new one.
     await fileSystem.deletePath(paths.backupsDirectory);
-    const manifest = await writeWithFreeSpace(
+    const backup = await writeWithFreeSpace(
       fileSystem,
       2 * databaseByteCount + photoByteCount,
       () => writeArchive({targetPath, createdAt}, {signal, reportProgress}),
     );
+    const {missingPhotos, damagedPhotos} = backup.manifest;
     return {
-      manifest,
-      file: {path: targetPath, fileName, mimeType: 'application/zip'},
-      byteSize: await fileSystem.getFileSize(targetPath),
+      ...backup,
       affectedJobs: await selectJobsOfPhotos(database, [
-        ...manifest.missingPhotos,
-        ...manifest.damagedPhotos.map(photo => photo.path),
+        ...missingPhotos,
+        ...damagedPhotos.map(photo => photo.path),
       ]),
     };
   }

@@ -1,3 +1,4 @@
+import {splitIntoGroups} from '../../domain/splitIntoGroups';
 import {throwIfAborted} from '../cancellation';
 import {indexByteSizes} from '../files/fileTree';
 
@@ -31,12 +32,11 @@ export async function findDamagedPhotos(
     }
   }
 
-  for (let index = 0; index < presentPhotos.length; index += HASH_BATCH_SIZE) {
+  const batches = splitIntoGroups(presentPhotos, HASH_BATCH_SIZE);
+  for (const [index, batch] of batches.entries()) {
     throwIfAborted(signal);
-    onProgress?.(index / presentPhotos.length);
-    await Promise.all(
-      presentPhotos.slice(index, index + HASH_BATCH_SIZE).map(checkPhoto),
-    );
+    onProgress?.(index / batches.length);
+    await Promise.all(batch.map(checkPhoto));
   }
   return damagedPhotos;
 }

@@ -49,21 +49,13 @@ export function createRecoveryService({
 
     /** Resolves a ZIP of everything that was set aside, for repair on a PC. */
     async exportSetAsideFiles({signal, onProgress} = {}) {
-      const path = `${await exportFiles.createExportDirectory()}/${SET_ASIDE_FILE_NAME}`;
-      await exportFiles.writeZip({
+      const directory = await exportFiles.createExportDirectory();
+      return exportFiles.writeZip({
         sourcePaths: [paths.setAsideDirectory],
-        targetPath: path,
+        targetPath: `${directory}/${SET_ASIDE_FILE_NAME}`,
         signal,
         onProgress: fraction => onProgress?.({phase: 'archive', fraction}),
       });
-      return {
-        file: {
-          path,
-          fileName: SET_ASIDE_FILE_NAME,
-          mimeType: 'application/zip',
-        },
-        byteSize: await fileSystem.getFileSize(path),
-      };
     },
   };
 }

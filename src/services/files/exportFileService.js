@@ -1,6 +1,6 @@
 import {AppError} from '../../domain/AppError';
 import {createUuid} from '../createUuid';
-import {getParentDirectory} from '../paths';
+import {getFileName, getParentDirectory} from '../paths';
 import {writeWithFreeSpace} from '../storageSpace';
 import {indexByteSizes, listFiles, sumByteSizes} from './fileTree';
 
@@ -22,7 +22,7 @@ export function createExportFileService({adapters, paths, archiveQueue}) {
     const siblings = await fileSystem.listDirectory(
       getParentDirectory(sourcePath),
     );
-    const name = sourcePath.split('/').pop();
+    const name = getFileName(sourcePath);
     const isDirectory = siblings.some(
       sibling => sibling.isDirectory && sibling.name === name,
     );
@@ -50,8 +50,9 @@ export function createExportFileService({adapters, paths, archiveQueue}) {
   }
 
   /**
-   * Writes a ZIP and checks the name and size of each entry. A source directory
-   * contributes its contents. A failure or a cancel leaves no file.
+   * Writes a ZIP, checks the name and size of each entry, and resolves
+   * `{file, byteSize}`. A source directory contributes its contents. A failure
+   * or a cancel leaves no file.
    */
   async function writeZip({sourcePaths, targetPath, signal, onProgress}) {
     const entryGroups = [];
@@ -75,6 +76,11 @@ export function createExportFileService({adapters, paths, archiveQueue}) {
         throw error;
       }
     });
+    const fileName = getFileName(targetPath);
+    return {
+      file: {path: targetPath, fileName, mimeType: 'application/zip'},
+      byteSize: await fileSystem.getFileSize(targetPath),
+    };
   }
 
   return {createExportDirectory, writeZip};

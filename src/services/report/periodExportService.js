@@ -3,7 +3,6 @@ import {PERIOD_FILTER_SCHEMA} from '../../domain/periods';
 import {parseInput} from '../../domain/validation';
 import {getText} from '../../languages/getText';
 import {throwIfAborted} from '../cancellation';
-import {writeWithFreeSpace} from '../storageSpace';
 
 // Writing the ZIP takes the rest.
 const REPORT_PROGRESS_SHARE = 0.95;
@@ -28,14 +27,6 @@ export function createPeriodExportService({
       jobCount: summaries.length,
       completedCount: summaries.filter(isCompleted).length,
     };
-  }
-
-  async function writeLedger({filter, language, directory}) {
-    const csv = await csvExport.createJobLedgerCsv({filter, language});
-    const path = `${directory}/${getText(language).t('report.fileName.ledger')}.csv`;
-    await writeWithFreeSpace(fileSystem, csv.length, () =>
-      fileSystem.writeFile(path, csv, 'utf8'),
-    );
   }
 
   /** Resolves the number of images that were printed as placeholders. */
@@ -73,12 +64,15 @@ export function createPeriodExportService({
     }
     const exportDirectory = await exportFiles.createExportDirectory();
     const directory = `${exportDirectory}/contents`;
-    const title = getText(language).t('report.fileName.period');
-    const fileName = `${title}_${filter.fromDate}_${filter.toDate}.zip`;
-    const path = `${exportDirectory}/${fileName}`;
+    const {t} = getText(language);
+    const fileName = `${t('report.fileName.period')}_${filter.fromDate}_${filter.toDate}.zip`;
     try {
       await fileSystem.makeDirectory(directory);
-      await writeLedger({filter, language, directory});
+      await csvExport.writeJobLedger({
+        filter,
+        language,
+        path: `${directory}/${t('report.fileName.ledger')}.csv`,
+      });
       const missingImageCount = await writeReports(
         {summaries: summaries.filter(isCompleted), language, directory},
         {
@@ -87,9 +81,9 @@ export function createPeriodExportService({
             onProgress?.(fraction * REPORT_PROGRESS_SHARE),
         },
       );
-      await exportFiles.writeZip({
+      const archive = await exportFiles.writeZip({
         sourcePaths: [directory],
-        targetPath: path,
+        targetPath: `${exportDirectory}/${fileName}`,
         signal,
         onProgress: fraction =>
           onProgress?.(
@@ -97,13 +91,8 @@ export function createPeriodExportService({
           ),
       });
       await fileSystem.deletePath(directory);
-      const byteSize = await fileSystem.getFileSize(path);
       throwIfAborted(signal);
-      return {
-        file: {path, fileName, mimeType: 'application/zip'},
-        byteSize,
-        missingImageCount,
-      };
+      return {...archive, missingImageCount};
     } catch (error) {
       await fileSystem.deletePath(exportDirectory);
       throw error;

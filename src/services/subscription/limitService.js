@@ -1,6 +1,6 @@
 import {selectLimitedCounts} from '../../database/recordCounts';
 import {AppError} from '../../domain/AppError';
-import {getLimits} from '../../domain/limits';
+import {findExceededTypes, getLimits} from '../../domain/limits';
 
 /** The one place that enforces the free limits. */
 export function createLimitService({database}) {
@@ -23,10 +23,9 @@ export function createLimitService({database}) {
         const initialCounts = await selectLimitedCounts(transaction);
         const result = await work(transaction);
         const counts = await selectLimitedCounts(transaction);
-        for (const [type, limit] of Object.entries(limits)) {
-          if (counts[type] > limit && counts[type] > initialCounts[type]) {
-            throw new AppError('limit_reached', {type, limit});
-          }
+        const [type] = findExceededTypes(limits, initialCounts, counts);
+        if (type) {
+          throw new AppError('limit_reached', {type, limit: limits[type]});
         }
         return result;
       }),

@@ -1,104 +1,76 @@
-import {selectExportCounts} from '../../database/exportCounts';
-import {selectJobExport} from '../../database/jobExports';
-import {selectJobSummaries} from '../../database/jobSummaries';
-import {selectRegisterExport} from '../../database/registerExports';
-import {splitIntoBatches} from '../../database/rows';
+import {selectRowCounts} from '../../database/rowCounts';
 import {CSV_MIME_TYPE} from '../../domain/csv';
 import {toDate} from '../../domain/dates';
-import {
-  EXPORT_TABLES,
-  JOB_TABLES,
-  TEMPLATE_COLUMNS,
-} from '../../domain/exportTables';
+import {EXPORT_TABLES, TEMPLATE_COLUMNS} from '../../domain/exportTables';
+import {getText} from '../../languages/getText';
 import {throwIfAborted} from '../cancellation';
+import {getFileName} from '../paths';
 import {writeWithFreeSpace} from '../storageSpace';
 import {createCsvFormatter} from './csvFormatter';
+import {createCsvTexts} from './csvTexts';
 
 const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
 
 /** CSV files of the registers and jobs. A file is `{path, fileName, mimeType}`. */
 export function createCsvExportService({adapters, database, exportFiles}) {
   const {clock, fileSystem} = adapters;
-  const getToday = () => toDate(clock.getNow());
 
-  /** Jobs are written oldest first. */
-  function createTableCsv(table, {formatter, filter = {}, signal}) {
-    const columns = EXPORT_TABLES[table];
-    return database.runExclusive(async executor => {
-      const parts = [formatter.formatHeader(columns)];
-      if (table in JOB_TABLES) {
-        const jobs = await selectJobSummaries(executor, filter);
-        for (const batch of splitIntoBatches(jobs.reverse())) {
-          throwIfAborted(signal);
-          const records = await selectJobExport(executor, table, batch);
-          parts.push(formatter.formatRecords(columns, records));
-        }
-      } else {
-        const records = await selectRegisterExport(executor, table);
-        parts.push(formatter.formatRecords(columns, records));
-      }
-      return parts.join('');
-    });
-  }
+  // No write can come between two tables, so the files agree with each other.
+  const readTexts = request =>
+    database.runExclusive(executor => createCsvTexts(executor, request));
 
-  async function writeCsvFile(directory, fileName, text) {
-    const path = `${directory}/${fileName}`;
+  async function writeCsvFile(path, text) {
     await writeWithFreeSpace(
       fileSystem,
       text.length * MAX_UTF8_BYTES_PER_CODE_UNIT,
       () => fileSystem.writeFile(path, text, 'utf8'),
     );
-    return {path, fileName, mimeType: CSV_MIME_TYPE};
+    return {path, fileName: getFileName(path), mimeType: CSV_MIME_TYPE};
   }
 
-  async function writeTables(tables, {formatter, signal, onProgress}) {
+  /** Resolves the CSV file of one table, or a ZIP with the files of several. */
+  async function exportTables({tables, language, signal, onProgress}) {
+    const {t} = getText(language);
+    const texts = await readTexts({tables, language, signal, onProgress});
+    onProgress?.(1);
     const directory = await exportFiles.createExportDirectory();
+    const createPath = (name, extension) =>
+      `${directory}/${name} ${toDate(clock.getNow())}.${extension}`;
+
     const files = [];
     for (const table of tables) {
-      onProgress?.(files.length / tables.length);
-      const text = await createTableCsv(table, {formatter, signal});
       throwIfAborted(signal);
-      const name = formatter.translate(`csv.tables.${table}`);
-      files.push(
-        await writeCsvFile(directory, `${name} ${getToday()}.csv`, text),
-      );
+      const path = createPath(t(`csv.tables.${table}`), 'csv');
+      files.push(await writeCsvFile(path, texts[table]));
     }
-    return {directory, files};
+    if (files.length === 1) {
+      return files[0];
+    }
+    const archive = await exportFiles.writeZip({
+      sourcePaths: files.map(file => file.path),
+      targetPath: createPath(t('csv.archiveName'), 'zip'),
+      signal,
+    });
+    return archive.file;
   }
 
   return {
-    countRecords: () => selectExportCounts(database),
+    exportTables,
 
-    /** Resolves the CSV text of the jobs that match a `selectJobSummaries` filter. */
-    createJobLedgerCsv: ({filter, language}) =>
-      createTableCsv('jobs', {formatter: createCsvFormatter(language), filter}),
+    countRecords: () => selectRowCounts(database, Object.keys(EXPORT_TABLES)),
 
-    /** Resolves the CSV file of one table, or a ZIP with the files of several. */
-    async exportTables({tables, language, signal, onProgress}) {
-      const formatter = createCsvFormatter(language);
-      const {directory, files} = await writeTables(tables, {
-        formatter,
-        signal,
-        onProgress,
-      });
-      if (files.length === 1) {
-        return files[0];
-      }
-      const fileName = `${formatter.translate('csv.archiveName')} ${getToday()}.zip`;
-      const path = `${directory}/${fileName}`;
-      const sourcePaths = files.map(file => file.path);
-      onProgress?.(1);
-      await exportFiles.writeZip({sourcePaths, targetPath: path, signal});
-      return {path, fileName, mimeType: 'application/zip'};
+    /** Writes the jobs that match a `selectJobSummaries` filter to `path`. */
+    async writeJobLedger({filter, language, path}) {
+      const texts = await readTexts({tables: ['jobs'], language, filter});
+      await writeCsvFile(path, texts.jobs);
     },
 
     /** Resolves a file with only the headers that the import recognizes. */
     async exportImportTemplate(language) {
-      const formatter = createCsvFormatter(language);
+      const directory = await exportFiles.createExportDirectory();
       return writeCsvFile(
-        await exportFiles.createExportDirectory(),
-        `${formatter.translate('csv.templateName')}.csv`,
-        formatter.formatHeader(TEMPLATE_COLUMNS),
+        `${directory}/${getText(language).t('csv.templateName')}.csv`,
+        createCsvFormatter(TEMPLATE_COLUMNS, language).formatHeader(),
       );
     },
   };

@@ -1,7 +1,7 @@
 import {evaluateChlorine, getChlorineThreshold} from '../../domain/chlorine';
 import {formatCsvHeader, formatCsvLines} from '../../domain/csv';
 import {getDatePart, getTimePart} from '../../domain/dates';
-import {createI18n} from '../../languages/createI18n';
+import {getText} from '../../languages/getText';
 
 // The translation prefix of each column that holds an enum value.
 const ENUM_PREFIXES = {
@@ -19,9 +19,8 @@ const ENUM_PREFIXES = {
 };
 const TIMESTAMP_COLUMNS = ['startAt', 'endAt', 'completedAt', 'archivedAt'];
 
-/** A lookup in i18next costs more than the rest of a cell, and few keys occur. */
-function createCachedTranslator(language) {
-  const {t} = createI18n(language);
+/** A lookup in i18next costs more than the rest of a row, and few keys occur. */
+function createCachedTranslator(t) {
   const texts = new Map();
   return function translate(key, threshold) {
     const cacheKey = `${key} ${threshold}`;
@@ -41,38 +40,45 @@ function formatVerdict(reading, translate) {
     : translate(`terms.verdict.${verdict}`, getChlorineThreshold(reading));
 }
 
-function formatCell(record, column, translate) {
+const formatTimestamp = timestamp =>
+  `${getDatePart(timestamp)} ${getTimePart(timestamp)}`;
+
+/** Returns `formatCell(record)` for `column`. */
+function createCellFormatter(column, translate) {
+  const formatUnlessBlank = formatValue => record =>
+    record[column] === null ? null : formatValue(record[column]);
   if (column === 'verdict') {
-    return formatVerdict(record, translate);
+    return record => formatVerdict(record, translate);
   }
-  const value = record[column] ?? null;
-  if (value === null) {
-    return null;
+  if (column === 'workerNames') {
+    return record => record[column].join(translate('common.listSeparator'));
   }
   if (column in ENUM_PREFIXES) {
-    return translate(`${ENUM_PREFIXES[column]}.${value}`);
+    return formatUnlessBlank(value =>
+      translate(`${ENUM_PREFIXES[column]}.${value}`),
+    );
   }
   if (TIMESTAMP_COLUMNS.includes(column)) {
-    return `${getDatePart(value)} ${getTimePart(value)}`;
+    return formatUnlessBlank(formatTimestamp);
   }
-  return Array.isArray(value)
-    ? value.join(translate('common.listSeparator'))
-    : value;
+  return record => record[column];
 }
 
-/** Returns the functions that write CSV text in `language`. */
-export function createCsvFormatter(language) {
-  const translate = createCachedTranslator(language);
+/** Returns the functions that write CSV text with `columns` in `language`. */
+export function createCsvFormatter(columns, language) {
+  const {t} = getText(language);
+  const translate = createCachedTranslator(t);
+  const cellFormatters = columns.map(column =>
+    createCellFormatter(column, translate),
+  );
   return {
-    translate,
+    formatHeader: () =>
+      formatCsvHeader(columns.map(column => t(`csv.columns.${column}`))),
 
-    formatHeader: columns =>
-      formatCsvHeader(columns.map(name => translate(`csv.columns.${name}`))),
-
-    formatRecords: (columns, records) =>
+    formatRecords: records =>
       formatCsvLines(
         records.map(record =>
-          columns.map(column => formatCell(record, column, translate)),
+          cellFormatters.map(formatCell => formatCell(record)),
         ),
       ),
   };
