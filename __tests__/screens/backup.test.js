@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 import fs from 'node:fs';
 import {seedPhotographedJob} from '../support/backups';
 import {pressControl, renderApp, waitUntilGone} from '../support/renderApp';
+import {suspendCalls} from '../support/suspendCalls';
 
 async function openBackupScreen(seed = seedPhotographedJob) {
   const app = await renderApp({seed});
@@ -74,7 +75,7 @@ test('too little space names both amounts', async () => {
 test('Cancel stops a running backup without an error', async () => {
   stallArchive((await openBackupScreen()).adapters);
   await pressControl('Create backup');
-  await screen.findByText('Keep Tankarte open until this finishes.');
+  await screen.findByText('Keep Tankarte open and the screen on.');
 
   await pressControl('Cancel');
 
@@ -117,4 +118,17 @@ test('Home prompts a week after a job was completed, until a backup is saved', a
 
   await screen.findAllByRole('tab');
   expect(screen.queryByText('Back up your records')).toBeNull();
+});
+
+test('the question about stopping closes when the backup finishes', async () => {
+  const {adapters} = await openBackupScreen();
+  const resumeArchive = suspendCalls(adapters.archive, 'createArchive');
+  await pressControl('Create backup');
+  await pressControl('Back');
+  await screen.findByText('Stop and leave?');
+
+  resumeArchive();
+
+  await screen.findByText('Checked and ready to save');
+  expect(screen.queryByText('Stop and leave?')).toBeNull();
 });

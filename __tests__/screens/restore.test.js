@@ -10,6 +10,7 @@ import {
 import {createDevice} from '../support/device';
 import {createDraftJob} from '../support/records';
 import {mountApp, pressControl, renderApp} from '../support/renderApp';
+import {suspendCalls} from '../support/suspendCalls';
 
 async function createBackupFile() {
   const {services} = await openSeededPhone({property: {name: 'Sakura Court'}});
@@ -81,6 +82,25 @@ test('a truncated file shows its cause', async () => {
   await pickInRestoreScreen(archivePath);
 
   expect(await screen.findByText(/^This file is incomplete/)).toBeOnTheScreen();
+});
+
+test('Back offers no stop once the records are being replaced', async () => {
+  const {adapters} = await pickInRestoreScreen(await createBackupFile());
+  const {reportsDirectory} = createPaths(adapters.fileSystem);
+  const resumeRestore = suspendCalls(
+    adapters.fileSystem,
+    'deletePath',
+    path => path === reportsDirectory,
+  );
+  await pressControl('Restore this backup');
+  await pressControl('Replace all data');
+  await screen.findByText('Replacing records');
+
+  await pressControl('Back');
+
+  expect(screen.queryByText('Stop and leave?')).toBeNull();
+  resumeRestore();
+  await screen.findByText('Restore complete');
 });
 
 test('Home shows the restored records and none of the replaced ones', async () => {

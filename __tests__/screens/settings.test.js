@@ -51,7 +51,7 @@ test.each([
   'Restore a backup',
   'Import CSV',
   'Export CSV',
-  'Export reports',
+  'Records for a period',
 ])('the %s row opens a screen', async title => {
   await openSettings();
 

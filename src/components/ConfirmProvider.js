@@ -16,8 +16,9 @@ import {DoubleTapGuard} from './DoubleTapGuard';
 const ConfirmContext = createContext(null);
 
 /**
- * Returns `confirm({title, message, confirmLabel, cancelLabel, isDestructive})`,
- * which resolves the user's answer. The dialog lies under any open sheet.
+ * Returns `confirm({title, message, confirmLabel, cancelLabel, isDestructive, signal})`,
+ * which resolves the user's answer, or false once the optional `signal` aborts.
+ * The dialog lies under any open sheet.
  */
 export function useConfirm() {
   return useContext(ConfirmContext);
@@ -79,12 +80,15 @@ export function ConfirmProvider({children}) {
   const styles = useStyles();
   const [dialog, setDialog] = useState(null);
   const confirm = useCallback(
-    options =>
+    ({signal, ...options}) =>
       new Promise(resolve => {
-        const onAnswer = isConfirmed => {
+        const dismissDialog = () => onAnswer(false);
+        function onAnswer(isConfirmed) {
+          signal?.removeEventListener('abort', dismissDialog);
           setDialog(null);
           resolve(isConfirmed);
-        };
+        }
+        signal?.addEventListener('abort', dismissDialog);
         Keyboard.dismiss();
         setDialog({...options, onAnswer});
       }),

@@ -37,6 +37,10 @@ export function getPeriodPresets(today) {
       fromDate: `${fiscalYear}-${FISCAL_YEAR_START}`,
       toDate: today,
     },
+    last_fiscal_year: {
+      fromDate: `${fiscalYear - 1}-${FISCAL_YEAR_START}`,
+      toDate: shiftDays(`${fiscalYear}-${FISCAL_YEAR_START}`, -1),
+    },
     this_year: {fromDate: `${year}-01-01`, toDate: today},
     last_year: {fromDate: `${year - 1}-01-01`, toDate: `${year - 1}-12-31`},
     five_years: {

@@ -55,6 +55,8 @@ export function createFormats(t, language) {
     formatJobTank: ({tankKind, tankName}) =>
       formatTank({kind: tankKind, name: tankName}),
 
+    formatCapacity: capacityM3 => capacityM3 && `${capacityM3} m³`,
+
     formatByteCount(byteCount) {
       const index = BYTE_UNITS.findLastIndex(
         (unit, power) => power === 0 || byteCount >= 1000 ** (power + 1),
@@ -78,6 +80,9 @@ export function createFormats(t, language) {
     /** Joins the parts of a subtitle, leaving out blanks. */
     joinDetails: (...parts) =>
       parts.filter(Boolean).join(t('common.separator')),
+
+    /** Keeps a short phrase, such as a date, on one line. */
+    preventWrap: phrase => phrase.replaceAll(' ', '\u00A0'),
 
     joinList: items => items.join(t('common.listSeparator')),
   };

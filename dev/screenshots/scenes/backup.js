@@ -66,7 +66,23 @@ async function damageRecords({services, adapters}) {
   fs.writeFileSync(recordsDatabase, 'not a database'.repeat(100));
 }
 
+function createOverviewScene(name, storageFault) {
+  return {
+    name: `backup-${name}`,
+    async openScene(scene) {
+      await scene.page
+        .getByRole('tab', {name: scene.t('tabs.Settings')})
+        .click();
+      await scene.waitUntilIdle();
+      await scene.setControls({storageFault});
+      await openFromSettings(scene, 'backup.title');
+    },
+  };
+}
+
 export const scenes = [
+  createOverviewScene('loading', 'stalled'),
+  createOverviewScene('error', 'failing'),
   {name: 'backup', openScene: scene => openFromSettings(scene, 'backup.title')},
   {
     name: 'backup-running',
@@ -92,6 +108,14 @@ export const scenes = [
       await waitForText(scene, 'backup.readyTitle');
     },
   },
+  {
+    name: 'backup-leave-unsaved',
+    async openScene(scene) {
+      await startBackup(scene);
+      await waitForText(scene, 'backup.readyTitle');
+      await pressButton(scene, 'common.back');
+    },
+  },
   {name: 'backup-saved', openScene: saveBackup},
   {
     name: 'restore',
@@ -109,6 +133,13 @@ export const scenes = [
     async openScene(scene) {
       await pickOwnBackup(scene);
       await waitForText(scene, 'restore.start');
+    },
+  },
+  {
+    name: 'restore-confirm',
+    async openScene(scene) {
+      await pickOwnBackup(scene);
+      await pressButton(scene, 'restore.start');
     },
   },
   {

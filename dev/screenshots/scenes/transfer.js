@@ -102,6 +102,19 @@ export const scenes = [
   createImportScene('done', undefined, preview =>
     pressButton(preview, 'csvImport.importRows', {count: 5}),
   ),
+  createImportScene('running', undefined, async preview => {
+    const name = preview.t('csvImport.importRows', {count: 5});
+    await preview.page.getByRole('button', {name}).waitFor();
+    await preview.setControls({storageFault: 'stalled'});
+    await pressButton(preview, 'csvImport.importRows', {count: 5});
+  }),
+  {
+    name: 'csv-export-error',
+    async openScene(preview) {
+      await preview.setControls({storageFault: 'failing'});
+      await openFromSettings(preview, 'settings.csvExport');
+    },
+  },
   createExportScene('tables', {}),
   createExportScene(
     'running',
@@ -119,5 +132,6 @@ export const scenes = [
   createSearchScene('long-names', SITE_QUERIES, {data: 'longNames'}),
   createSearchScene('reports', {en: '2026-', ja: '２０２６－'}),
   createSearchScene('no-results', {en: 'zebra', ja: 'しまうま'}),
+  createSearchScene('loading', SITE_QUERIES, {storageFault: 'stalled'}),
   createSearchScene('error', SITE_QUERIES, {storageFault: 'failing'}),
 ];

@@ -7,6 +7,15 @@ export default {
         'The file was not shared. Try again, or choose Save. ({{message}})',
     },
   },
+  leaveGuard: {
+    title: {running: 'Stop and leave?', unsaved: 'Leave without saving?'},
+    message: {
+      running: 'The records on this phone stay as they are.',
+      unsaved: 'The file has not been saved or shared yet.',
+    },
+    confirm: {running: 'Stop', unsaved: 'Leave'},
+    stay: 'Stay here',
+  },
   backup: {
     title: 'Backup',
     promptTitle: 'Back up your records',
@@ -39,7 +48,7 @@ export default {
       archive: 'Writing the file',
       rewrite: 'Listing damaged photos',
     },
-    keepOpen: 'Keep Tankarte open until this finishes.',
+    keepOpen: 'Keep Tankarte open and the screen on.',
     failed: 'No backup was made',
     noSpace:
       'This needs {{required}} of free space, and the phone has {{free}}. Free some space and try again.',
@@ -59,13 +68,6 @@ export default {
     affectedJobs: 'Jobs affected',
     moreJobs_one: 'And {{count}} more job',
     moreJobs_other: 'And {{count}} more jobs',
-    stopTitle: 'Stop and leave?',
-    stopMessage: 'The records on this phone stay as they are.',
-    stop: 'Stop',
-    stay: 'Stay here',
-    leaveTitle: 'Leave without saving?',
-    leaveMessage: 'The backup has not been saved or shared yet.',
-    leave: 'Leave',
     setAsideTitle: 'Export the files set aside',
     setAsideMessage: 'Records that could not be opened, and their photos',
     setAsideReady: 'Files set aside',

@@ -7,7 +7,7 @@ export default {
       label: 'Job list',
       all: 'All',
       searchPlaceholder: 'Property, client or report no.',
-      periodExport: 'Export reports for a period',
+      periodExport: 'Records for a period',
       emptyTitle: 'No jobs yet',
       emptyMessage:
         'Record a cleaning step by step, and hand over the report before you leave the site.',

@@ -38,6 +38,7 @@ export default {
         this_year: 'This year',
         last_year: 'Last year',
         fiscal_year: 'Fiscal year',
+        last_fiscal_year: 'Last fiscal year',
         five_years: '5 years',
       },
       fromDate: 'From',

@@ -12,8 +12,8 @@ export default {
     csvImportHint: 'Bring in a spreadsheet',
     csvExport: 'Export CSV',
     csvExportHint: 'Registers and jobs for a spreadsheet',
-    periodExport: 'Export reports',
-    periodExportHint: 'Every PDF of a period',
+    periodExport: 'Records for a period',
+    periodExportHint: 'Job ledger and reports in one ZIP',
     preference: {
       language: 'Language',
       reportLanguage: 'Report language',

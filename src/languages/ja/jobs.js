@@ -7,7 +7,7 @@ export default {
       label: '作業一覧',
       all: 'すべて',
       searchPlaceholder: '物件・顧客・報告書番号',
-      periodExport: '期間を指定して報告書を出力',
+      periodExport: '期間の記録を出力',
       emptyTitle: '作業はまだありません',
       emptyMessage: '工程に沿って記録すれば、その場で報告書を渡せます。',
       emptyAction: '最初の作業を始める',

@@ -34,6 +34,7 @@ export default {
         this_year: '今年',
         last_year: '昨年',
         fiscal_year: '今年度',
+        last_fiscal_year: '昨年度',
         five_years: '過去5年',
       },
       fromDate: '開始日',

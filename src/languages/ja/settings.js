@@ -12,8 +12,8 @@ export default {
     csvImportHint: '表計算ソフトの台帳を登録',
     csvExport: 'CSVの書き出し',
     csvExportHint: '台帳と作業記録を表計算ソフトへ',
-    periodExport: '報告書の一括出力',
-    periodExportHint: '期間内のPDFをまとめて出力',
+    periodExport: '期間の記録を出力',
+    periodExportHint: '作業台帳と報告書をZIPに',
     preference: {
       language: '言語',
       reportLanguage: '報告書の言語',

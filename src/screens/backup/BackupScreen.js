@@ -6,6 +6,7 @@ import {Notice} from '../../components/Notice';
 import {QueryView} from '../../components/QueryView';
 import {Screen, ScrollBody} from '../../components/Screen';
 import {TaskProgress} from '../../components/TaskProgress';
+import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import {useTask} from '../../hooks/useTask';
 import {useText} from '../../languages/useText';
 import {
@@ -16,7 +17,6 @@ import {FileActions} from '../shared/FileActions';
 import {BackupOverview} from './BackupOverview';
 import {BackupResult, SetAsideResult} from './BackupResult';
 import {useFailureText} from './useFailureText';
-import {useLeaveGuard} from './useLeaveGuard';
 
 const createBackup = (services, task) => services.backup.createBackup(task);
 const exportSetAsideFiles = (services, task) =>

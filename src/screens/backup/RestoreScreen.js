@@ -6,12 +6,12 @@ import {Header} from '../../components/Header';
 import {Notice} from '../../components/Notice';
 import {Screen, ScrollBody} from '../../components/Screen';
 import {TaskProgress} from '../../components/TaskProgress';
+import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import {useText} from '../../languages/useText';
 import {RestoreIntro} from './RestoreIntro';
 import {RestorePreview} from './RestorePreview';
 import {RestoreResult} from './RestoreResult';
 import {useFailureText} from './useFailureText';
-import {useLeaveGuard} from './useLeaveGuard';
 import {useRestore} from './useRestore';
 
 function RestoreSteps() {
@@ -21,8 +21,11 @@ function RestoreSteps() {
   const {status, progress, error, candidate, ...actions} = useRestore();
   const isRunning = status === 'running';
   const isRestoring = isRunning && candidate !== null;
+  const phase = progress?.phase ?? 'extracting';
+  // The transaction that replaces the rows cannot be cancelled.
+  const isLocked = phase === 'replacing';
 
-  useLeaveGuard({isRunning: isRestoring});
+  useLeaveGuard({isRunning: isRestoring, isLocked});
 
   async function confirmRestore() {
     const isConfirmed = await confirm({
@@ -40,13 +43,12 @@ function RestoreSteps() {
 
   function renderFooter() {
     if (isRestoring) {
-      const phase = progress?.phase ?? 'extracting';
       return (
         <TaskProgress
           title={t(`restore.phase.${phase}`)}
           message={t('backup.keepOpen')}
           fraction={progress?.fraction ?? 0}
-          onCancel={phase === 'replacing' ? undefined : actions.cancelTask}
+          onCancel={isLocked ? undefined : actions.cancelTask}
         />
       );
     }

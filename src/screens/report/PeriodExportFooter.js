@@ -13,7 +13,7 @@ import {MissingImagesNotice} from './MissingImagesNotice';
  * The next action for the state of `task`, which comes from `useTask`.
  * `jobCount` is undefined while it loads, and for an invalid filter.
  */
-export function PeriodExportFooter({task, jobCount, onExport}) {
+export function PeriodExportFooter({task, jobCount, onExport, onDelivered}) {
   const text = useText();
   const {t, formatByteCount, joinDetails} = text;
   const {status, progress, result, error, cancelTask} = task;
@@ -40,7 +40,7 @@ export function PeriodExportFooter({task, jobCount, onExport}) {
           message={result.file.fileName}
         />
         <MissingImagesNotice count={result.missingImageCount} />
-        <FileActions file={result.file} />
+        <FileActions file={result.file} onDelivered={onDelivered} />
       </>
     );
   }

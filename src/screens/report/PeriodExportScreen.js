@@ -6,10 +6,12 @@ import {QueryView} from '../../components/QueryView';
 import {Screen, ScrollBody} from '../../components/Screen';
 import {PERIOD_FILTER_SCHEMA, getPeriodPresets} from '../../domain/periods';
 import {useAppearance} from '../../hooks/useAppearance';
+import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import {useTask} from '../../hooks/useTask';
 import {useToday} from '../../hooks/useToday';
 import {useText} from '../../languages/useText';
 import {useCountPeriodJobsQuery} from '../../store/reportApi';
+import {TaskBody} from '../shared/TaskBody';
 import {PeriodContents} from './PeriodContents';
 import {PeriodExportFooter} from './PeriodExportFooter';
 import {PeriodFilterForm} from './PeriodFilterForm';
@@ -26,6 +28,13 @@ export function PeriodExportScreen() {
   const issue = v.safeParse(PERIOD_FILTER_SCHEMA, filter).issues?.[0];
   const countQuery = useCountPeriodJobsQuery(filter, {skip: Boolean(issue)});
   const task = useTask();
+  const [deliveredResult, setDeliveredResult] = useState(null);
+  const isRunning = task.status === 'running';
+
+  useLeaveGuard({
+    isRunning,
+    isUnsaved: task.status === 'done' && task.result !== deliveredResult,
+  });
 
   // A ZIP that was made for other filters must not be shared.
   function changeFilter(changes) {
@@ -47,22 +56,25 @@ export function PeriodExportScreen() {
           task={task}
           jobCount={issue ? undefined : countQuery.currentData?.jobCount}
           onExport={exportPeriod}
+          onDelivered={() => setDeliveredResult(task.result)}
         />
       }>
-      <ScrollBody>
-        <AppText variant="secondary">{t('report.period.intro')}</AppText>
-        <PeriodFilterForm
-          filter={filter}
-          presets={presets}
-          dateError={issue && formatIssue(issue.message)}
-          onChange={changeFilter}
-        />
-        {!issue && (
-          <QueryView query={countQuery}>
-            {counts => <PeriodContents {...counts} />}
-          </QueryView>
-        )}
-      </ScrollBody>
+      <TaskBody isRunning={isRunning}>
+        <ScrollBody>
+          <AppText variant="secondary">{t('report.period.intro')}</AppText>
+          <PeriodFilterForm
+            filter={filter}
+            presets={presets}
+            dateError={issue && formatIssue(issue.message)}
+            onChange={changeFilter}
+          />
+          {!issue && (
+            <QueryView query={countQuery}>
+              {counts => <PeriodContents {...counts} />}
+            </QueryView>
+          )}
+        </ScrollBody>
+      </TaskBody>
     </Screen>
   );
 }

@@ -1,11 +1,11 @@
 import FileUp from 'lucide-react-native/icons/file-up';
-import {StyleSheet, View} from 'react-native';
 import {Header} from '../../components/Header';
 import {IconButton} from '../../components/IconButton';
 import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
 import {TaskProgress} from '../../components/TaskProgress';
 import {useText} from '../../languages/useText';
+import {TaskBody} from '../shared/TaskBody';
 
 /** The screen of an import step. Running work and its failure show in the footer. */
 export function ImportFrame({flow, title, footer, children}) {
@@ -45,14 +45,7 @@ export function ImportFrame({flow, title, footer, children}) {
         </Header>
       }
       footer={dockedContent}>
-      <View style={[styles.body, isRunning && styles.inactive]}>
-        {children}
-      </View>
+      <TaskBody isRunning={isRunning}>{children}</TaskBody>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  body: {flex: 1},
-  inactive: {opacity: 0.5, pointerEvents: 'none'},
-});

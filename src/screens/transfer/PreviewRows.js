@@ -4,11 +4,10 @@ import {AppError} from '../../domain/AppError';
 import {hasTankData} from '../../domain/import/importPlan';
 import {useText} from '../../languages/useText';
 import {RECORD_ICONS} from '../../theme/recordIcons';
-import {formatCapacity} from '../registers/rowTexts';
 import {shortenText} from './importTexts';
 
 export function RecordRow({row, isNew}) {
-  const {t, formatDate, formatTank, joinDetails} = useText();
+  const {t, formatCapacity, formatDate, formatTank, joinDetails} = useText();
   const {rowNumber, clientName, propertyName, kind, tankName, lastCleanedOn} =
     row;
   const isTank = hasTankData(row);

@@ -2,7 +2,6 @@ import {useNavigation} from '@react-navigation/native';
 import {ListRow} from '../../components/ListRow';
 import {useText} from '../../languages/useText';
 import {RECORD_ICONS} from '../../theme/recordIcons';
-import {formatCapacity} from '../registers/rowTexts';
 import {JobRow} from '../shared/JobRow';
 
 const TEXT_GETTERS = {
@@ -13,7 +12,7 @@ const TEXT_GETTERS = {
       .filter(Boolean)
       .join('\n'),
   }),
-  tank: (tank, {formatTank, joinDetails}) => ({
+  tank: (tank, {formatCapacity, formatTank, joinDetails}) => ({
     title: formatTank(tank),
     subtitle: joinDetails(tank.propertyName, formatCapacity(tank.capacityM3)),
   }),
@@ -21,12 +20,12 @@ const TEXT_GETTERS = {
 
 export function SearchResultRow({type, record}) {
   const text = useText();
-  const {t, formatDate, formatTank, joinDetails} = text;
+  const {t, formatDate, formatJobTank, joinDetails} = text;
   const navigation = useNavigation();
   if (type === 'job') {
     const subtitle = [
       joinDetails(record.reportNumber, formatDate(record.workDate)),
-      formatTank({kind: record.tankKind, name: record.tankName}),
+      formatJobTank(record),
     ].join('\n');
     return <JobRow job={record} subtitle={subtitle} />;
   }

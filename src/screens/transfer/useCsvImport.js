@@ -3,6 +3,7 @@ import {useDispatch} from 'react-redux';
 import {needsReview, proposeMapping} from '../../domain/import/columnMapping';
 import {useAdapters} from '../../hooks/AppContext';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
+import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import {useTask} from '../../hooks/useTask';
 import {api} from '../../store/api';
 
@@ -19,7 +20,11 @@ export function useCsvImport() {
   const updateState = changes =>
     setState(current => ({...current, ...changes}));
 
-  useDiscardGuard(Boolean(state.isMappingEdited) && state.step !== 'done');
+  const isImporting = task.status === 'running' && activity === 'importing';
+  useLeaveGuard({isRunning: isImporting});
+  useDiscardGuard(
+    Boolean(state.isMappingEdited) && state.step !== 'done' && !isImporting,
+  );
 
   function runActivity(name, work) {
     setActivity(name);
