@@ -3,7 +3,7 @@ import {SPACING} from '../theme/metrics';
 import {AppText} from './AppText';
 
 /** Lays out `facts` (`[{label, value, isWide}]`) in columns. A blank shows as a dash. */
-export function FactGrid({facts, minColumnWidth = 72}) {
+export function FactGrid({facts, columnWidth}) {
   return (
     <View style={styles.grid}>
       {facts.map(({label, value, isWide}) => (
@@ -11,7 +11,7 @@ export function FactGrid({facts, minColumnWidth = 72}) {
           key={label}
           style={[
             styles.fact,
-            {minWidth: minColumnWidth},
+            {flexBasis: columnWidth},
             isWide && styles.wide,
           ]}>
           <AppText variant="secondary">{label}</AppText>
@@ -26,6 +26,6 @@ export function FactGrid({facts, minColumnWidth = 72}) {
 
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md},
-  fact: {flexGrow: 1, flexShrink: 1},
+  fact: {flexGrow: 1, flexShrink: 1, minWidth: 72},
   wide: {flexBasis: '100%'},
 });

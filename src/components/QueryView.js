@@ -1,6 +1,6 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import {View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {useText} from '../languages/useText';
 import {RADII, SPACING} from '../theme/metrics';
 import {createStylesHook} from '../theme/ThemeContext';
@@ -50,8 +50,13 @@ export function ErrorState({error, onRetry}) {
  */
 export function QueryView({query, children}) {
   const {t} = useText();
+  const styles = useStyles();
   if (query.isError && query.currentData === undefined) {
-    return <ErrorState error={query.error} onRetry={query.refetch} />;
+    return (
+      <ScrollView contentContainerStyle={styles.error}>
+        <ErrorState error={query.error} onRetry={query.refetch} />
+      </ScrollView>
+    );
   }
   if (query.data === undefined) {
     return <LoadingState />;
@@ -65,6 +70,7 @@ export function QueryView({query, children}) {
 }
 
 const useStyles = createStylesHook(colors => ({
+  error: {flexGrow: 1},
   loading: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs},
   row: {
     flexDirection: 'row',

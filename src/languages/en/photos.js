@@ -3,7 +3,7 @@ export default {
     missing: 'Missing',
     noPhoto: 'No photo',
     saving: 'Saving',
-    tileNumber: '{{number}} ',
+    tileNumber: '{{number}}. ',
     stepOption: '{{number}}. {{step}}',
     numberedStep: 'Step {{number}}: {{step}}',
     shootStep: 'Shoot step {{number}}: {{step}}',

@@ -25,7 +25,7 @@ import {JobRow} from '../shared/JobRow';
 const NO_FILTER = {status: null, query: ''};
 
 function JobList({pagesQuery, empty}) {
-  const {t, formatDate, formatJobTank, joinDetails} = useText();
+  const {t, formatDate, formatJobTank, joinDetails, preventWrap} = useText();
   const colors = useColors();
   const {data, hasNextPage, isError, isFetching, fetchNextPage} = pagesQuery;
   const sections = useMemo(
@@ -44,7 +44,7 @@ function JobList({pagesQuery, empty}) {
       job={job}
       subtitle={joinDetails(
         formatJobTank(job),
-        formatDate(job.workDate, 'short'),
+        preventWrap(formatDate(job.workDate, 'short')),
       )}
     />
   );

@@ -5,6 +5,7 @@ import {AppText} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {DoubleTapGuard} from '../../../components/DoubleTapGuard';
+import {IconTile} from '../../../components/IconTile';
 import {DEFECT_SEVERITIES} from '../../../domain/enums';
 import {useJobEntries} from '../../../hooks/useJobEntries';
 import {useText} from '../../../languages/useText';
@@ -29,7 +30,6 @@ export function DefectList({job, isReadOnly}) {
 
   return (
     <DoubleTapGuard contentKey={openId}>
-      {' '}
       {job.defects.map(defect =>
         defect.id === openId && !isReadOnly ? (
           <DefectEditor
@@ -50,16 +50,21 @@ export function DefectList({job, isReadOnly}) {
       {!isReadOnly && (
         <>
           <Card>
-            <View>
-              <AppText variant="label">{t('jobs.defects.add')}</AppText>
-              <AppText variant="secondary">{t('jobs.defects.addHint')}</AppText>
+            <View style={styles.heading}>
+              <IconTile icon={Plus} />
+              <View style={styles.texts}>
+                <AppText variant="label">{t('jobs.defects.add')}</AppText>
+                <AppText variant="secondary">
+                  {t('jobs.defects.addHint')}
+                </AppText>
+              </View>
             </View>
             <View style={styles.severities}>
               {DEFECT_SEVERITIES.map(severity => (
                 <Button
                   key={severity}
                   variant="outline"
-                  icon={Plus}
+
                   label={t(`terms.severity.${severity}`)}
                   accessibilityLabel={t('jobs.value.qualified', {
                     owner: t('jobs.defects.add'),
@@ -73,12 +78,14 @@ export function DefectList({job, isReadOnly}) {
           </Card>
           <LastDefects job={job} />
         </>
-      )}{' '}
+      )}
     </DoubleTapGuard>
   );
 }
 
 const styles = StyleSheet.create({
+  heading: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
+  texts: {flex: 1},
   severities: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
-  severity: {flexGrow: 1, gap: SPACING.xs, paddingHorizontal: SPACING.sm},
+  severity: {flexGrow: 1, paddingHorizontal: SPACING.sm},
 });

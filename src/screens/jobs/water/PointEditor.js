@@ -10,6 +10,7 @@ import {
   isReadingBlank,
   isReadingFinished,
 } from '../../../domain/waterReadings';
+import {useIsNarrow} from '../../../hooks/useIsNarrow';
 import {useJobEntries} from '../../../hooks/useJobEntries';
 import {useText} from '../../../languages/useText';
 import {SPACING} from '../../../theme/metrics';
@@ -21,6 +22,7 @@ import {getVerdictBadge} from './waterText';
 export function PointEditor({job, reading, visitReadings, onFinish}) {
   const text = useText();
   const {t} = text;
+  const isNarrow = useIsNarrow();
   const entries = useJobEntries(job.id);
   const {point, isNotApplicable} = reading;
   const isBlank = isReadingBlank(reading);
@@ -46,7 +48,7 @@ export function PointEditor({job, reading, visitReadings, onFinish}) {
 
   return (
     <Card borderColor="accent">
-      <View style={styles.header}>
+      <View style={[styles.header, isNarrow && styles.stackedHeader]}>
         <AppText role="heading" variant="heading">
           {t(`terms.point.${point}`)}
         </AppText>
@@ -95,5 +97,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.xs,
   },
+  // A verdict that wraps only once it appears would move the buttons under the next tap.
+  stackedHeader: {flexDirection: 'column', alignItems: 'flex-start'},
   applicability: {marginVertical: -SPACING.sm},
 });

@@ -54,7 +54,7 @@ export function PointSummary({reading, onPress}) {
           {hasFacts && (
             <FactGrid
               facts={listWaterFacts(reading, text)}
-              minColumnWidth={isNarrow ? TWO_COLUMN_WIDTH : undefined}
+              columnWidth={isNarrow ? TWO_COLUMN_WIDTH : undefined}
             />
           )}
           {hasNote && <Notice message={t('terms.nationalStandardNote')} />}

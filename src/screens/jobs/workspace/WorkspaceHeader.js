@@ -61,7 +61,7 @@ function VisitSwitcher({jobId, visitJobs, onSelectJob}) {
 
 /** Names the job, and switches between the tanks of its visit. */
 export function WorkspaceHeader({job, visitJobs, onSelectJob}) {
-  const {formatNearDate, formatTank, joinDetails} = useText();
+  const {formatNearDate, formatTank, joinDetails, preventWrap} = useText();
   const today = useToday();
   return (
     <>
@@ -69,7 +69,7 @@ export function WorkspaceHeader({job, visitJobs, onSelectJob}) {
         title={job.property.name}
         subtitle={joinDetails(
           formatTank(job.tank),
-          formatNearDate(job.workDate, today),
+          preventWrap(formatNearDate(job.workDate, today)),
         )}>
         <StatusBadge job={job} />
       </Header>
