@@ -47,6 +47,23 @@ test('a double tap on Add at a limit opens one Paywall', async () => {
   expect(countTexts(/^You have reached/)).toBe(1);
 });
 
+test('Back during a save closes only the form', async () => {
+  await renderApp({seed: createSite});
+  await openRegisterPath('Clients', 'Aoba Management');
+  await pressControl('Edit');
+  const saveButton = await findRow('Save');
+  const backButton = await findRow('Back');
+
+  fireEvent.press(saveButton);
+  fireEvent.press(backButton);
+  // This detail's read queues behind the save.
+  await pressControl(/^Aoba Heights/);
+  await findRow('Add tank');
+  await pressControl('Back');
+
+  expect(await findRow('Add property')).toBeVisible();
+});
+
 test('a double tap on Save adds one record', async () => {
   await renderApp();
   await openRegisterPath('Workers');

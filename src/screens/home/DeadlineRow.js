@@ -11,8 +11,6 @@ import {useText} from '../../languages/useText';
 import {DEADLINE_ICONS} from '../../theme/deadlineIcons';
 import {URGENCY_TONES} from '../../theme/palettes';
 
-const NO_BREAK_SPACE = '\u00A0';
-
 function describeStatus(deadline, today, text) {
   const {deadlineType, dueOn} = deadline;
   if (isTrainingShortfall(deadline)) {
@@ -23,7 +21,7 @@ function describeStatus(deadline, today, text) {
     return {status: text.t(`deadlines.unsetReason.${deadlineType}`)};
   }
   return {
-    status: text.formatNearDate(dueOn, today).replace(/ /g, NO_BREAK_SPACE),
+    status: text.preventWrap(text.formatNearDate(dueOn, today)),
     badgeLabel: text.formatTimeLeft(dueOn, today),
   };
 }

@@ -20,6 +20,7 @@ import {
 import {RECORD_ICONS} from '../../theme/recordIcons';
 import {ClientsCard} from './ClientsCard';
 import {getDueBadge, getDueTone, listAttentionBadges} from './dueStatus';
+import {formatRowDate} from './rowTexts';
 
 const RESOURCE_TYPES = ['worker', 'equipment', 'chemical'];
 
@@ -31,7 +32,7 @@ const RegisterOverview = memo(function RegisterOverview({
   navigation,
 }) {
   const text = useText();
-  const {t, formatDate} = text;
+  const {t} = text;
   const deadlinesByType = groupBy(deadlines, deadline => deadline.recordType);
   const getDeadlines = type => deadlinesByType.get(type) ?? [];
   const openList = type => navigation.navigate('RecordList', {type});
@@ -69,7 +70,7 @@ const RegisterOverview = memo(function RegisterOverview({
         {renderRegister('registration', {
           subtitle: registration
             ? t('registers.validUntil', {
-                date: formatDate(registration.dueOn, 'compact'),
+                date: formatRowDate(registration.dueOn, text),
               })
             : t('common.notSet'),
           badge: registration && getDueBadge(registration, today, text),

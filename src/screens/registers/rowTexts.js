@@ -1,9 +1,13 @@
 import {toHours} from '../../domain/training';
 
-function formatDueDate(deadline, {t, formatDate}) {
+export function formatRowDate(date, {formatDate, preventWrap}) {
+  return preventWrap(formatDate(date, 'compact'));
+}
+
+function formatDueDate(deadline, text) {
   return (
     deadline?.dueOn &&
-    t('registers.dueOn', {date: formatDate(deadline.dueOn, 'compact')})
+    text.t('registers.dueOn', {date: formatRowDate(deadline.dueOn, text)})
   );
 }
 
@@ -47,18 +51,18 @@ export const ROW_TEXTS = {
     title: equipment.name,
     subtitle: text.joinDetails(equipment.serial, formatDueDate(deadline, text)),
   }),
-  chemical: (chemical, {t, formatDate, joinDetails}) => ({
+  chemical: (chemical, text) => ({
     title: chemical.name,
-    subtitle: joinDetails(
-      chemical.lot && t('common.lot', {lot: chemical.lot}),
-      formatDate(chemical.expiresOn, 'compact'),
+    subtitle: text.joinDetails(
+      chemical.lot && text.t('common.lot', {lot: chemical.lot}),
+      formatRowDate(chemical.expiresOn, text),
     ),
   }),
-  registration: (registration, {t, formatDate}) => ({
+  registration: (registration, text) => ({
     title: registration.number,
-    subtitle: t('registers.period', {
-      from: formatDate(registration.registeredOn, 'compact'),
-      to: formatDate(registration.expiresOn, 'compact'),
+    subtitle: text.t('registers.period', {
+      from: formatRowDate(registration.registeredOn, text),
+      to: formatRowDate(registration.expiresOn, text),
     }),
   }),
 };

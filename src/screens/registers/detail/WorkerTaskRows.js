@@ -5,6 +5,7 @@ import {useToday} from '../../../hooks/useToday';
 import {useText} from '../../../languages/useText';
 import {DEADLINE_ICONS} from '../../../theme/deadlineIcons';
 import {getDueBadge, getDueTone} from '../dueStatus';
+import {formatRowDate} from '../rowTexts';
 
 /** The task of `DEADLINE_TASKS` that clears each of a worker's dated deadlines. */
 export const WORKER_TASKS = {
@@ -15,7 +16,7 @@ export const WORKER_TASKS = {
 /** A worker's certificate and stool test. Each row opens the form that renews it. */
 export function WorkerTaskRows({worker, deadlines}) {
   const text = useText();
-  const {t, formatDate} = text;
+  const {t} = text;
   const pushScreen = usePushScreen();
   const today = useToday();
   const {id, certificateNo, certificateExpiry, lastStoolTestOn} = worker;
@@ -39,7 +40,7 @@ export function WorkerTaskRows({worker, deadlines}) {
     certificateNo && t('registers.worker.number', {number: certificateNo}),
     certificateExpiry &&
       t('registers.validUntil', {
-        date: formatDate(certificateExpiry, 'compact'),
+        date: formatRowDate(certificateExpiry, text),
       }),
   ]
     .filter(Boolean)
@@ -47,7 +48,7 @@ export function WorkerTaskRows({worker, deadlines}) {
   const stoolTestText =
     lastStoolTestOn &&
     t('registers.worker.lastTested', {
-      date: formatDate(lastStoolTestOn, 'compact'),
+      date: formatRowDate(lastStoolTestOn, text),
     });
   return (
     <RowGroup>

@@ -1,4 +1,5 @@
 import {valibotResolver} from '@hookform/resolvers/valibot';
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useDiscardGuard} from '../../../hooks/useDiscardGuard';
@@ -14,6 +15,7 @@ function toFormValue(field, value) {
  * during the transition so that a second tap cannot add a duplicate.
  */
 export function useRegisterForm({formName, schema, initialValues}) {
+  const navigation = useNavigation();
   const fields = FORM_FIELDS[formName];
   const [isClosing, setIsClosing] = useState(false);
   const form = useForm({
@@ -40,7 +42,10 @@ export function useRegisterForm({formName, schema, initialValues}) {
     closeForm(navigate) {
       setIsClosing(true);
       allowLeaving();
-      navigate();
+      // The user can have left during a slow save.
+      if (navigation.isFocused()) {
+        navigate();
+      }
     },
   };
 }
