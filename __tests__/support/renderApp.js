@@ -8,7 +8,6 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import {AppState} from 'react-native';
-import {Toast} from 'toastify-react-native';
 import {createApp} from '../../src/App';
 import {parseDate} from '../../src/domain/dates';
 import {createDevice, openServices} from './device';
@@ -47,11 +46,8 @@ export function mountApp({adapters}) {
 }
 
 export function unmountApp() {
-  act(() => Toast.hide());
   cleanup();
 }
-
-afterEach(unmountApp);
 
 /** Kills the app's process and launches it again. */
 export async function restartApp(device) {

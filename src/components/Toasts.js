@@ -1,3 +1,4 @@
+import {useLayoutEffect} from 'react';
 import {
   AccessibilityInfo,
   Platform,
@@ -54,6 +55,8 @@ const HEADER_HEIGHT = 64;
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  // ToastManager leaves its timer running when it unmounts.
+  useLayoutEffect(() => () => Toast.hide(), []);
   return (
     <ToastManager
       config={TOAST_CONFIG}
