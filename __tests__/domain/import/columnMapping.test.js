@@ -11,6 +11,8 @@ test.each([
   ['住所', 'location'],
   ['容量', 'capacityM3'],
   ['有効容量（㎥）', 'capacityM3'],
+  ['容量ℓ', 'capacityM3'],
+  ['現場名', 'propertyName'],
   ['capacity_m3', 'capacityM3'],
   ['前回\n清掃日', 'lastCleanedOn'],
   ['lastCleanedOn', 'lastCleanedOn'],

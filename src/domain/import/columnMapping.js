@@ -16,7 +16,8 @@ const HEADER_NAMES = {
   tankName: 'tank name, tank, 水槽名, 貯水槽名, 水槽名称, 貯水槽の名称',
   kind: 'kind, tank kind, tank type, type, 水槽種別, 貯水槽種別, 水槽の種類, 貯水槽の種類, 水槽区分, 種別, 種類',
   material: 'material, 材質',
-  capacityM3: 'effective capacity, capacity, volume, 有効容量, 水槽容量, 容量',
+  capacityM3:
+    'effective capacity, capacity, volume, 有効容量, 有効容量L, 水槽容量, 容量, 容量L',
   dimensions: 'dimensions, dimension, 寸法',
   lastCleanedOn:
     'last cleaned, last cleaned on, last cleaned date, last cleaning, last cleaning date, 前回清掃日, 最終清掃日, 前回清掃, 前回清掃年月日, 前回実施日, 前回作業日',
