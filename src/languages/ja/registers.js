@@ -57,7 +57,7 @@ export default {
     resources: '人員・資機材',
     yourFirm: '自社',
     dueOn: '期限 {{date}}',
-    validUntil: '{{date}}まで有効',
+    validUntil: '{{date}}まで',
     period: '{{from}}〜{{to}}',
     trainingHours: '研修{{hours}}時間',
     workerDeadlines: {certificate: '修了証書', stool_test: '検便'},
