@@ -31,7 +31,7 @@ export function LoadingState() {
   );
 }
 
-export function ErrorState({error, onRetry}) {
+function ErrorState({error, onRetry}) {
   const {t, formatError} = useText();
   return (
     <EmptyState
