@@ -11,7 +11,7 @@ export default {
     title: {running: 'Stop and leave?', unsaved: 'Leave without saving?'},
     message: {
       running: 'The records on this phone stay as they are.',
-      unsaved: 'The file has not been saved or shared yet.',
+      unsaved: 'The file is not saved or shared yet.',
     },
     confirm: {running: 'Stop', unsaved: 'Leave'},
     stay: 'Stay here',

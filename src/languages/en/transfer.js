@@ -103,7 +103,7 @@ export default {
     importRows_one: 'Import {{count}} row',
     importRows_other: 'Import {{count}} rows',
     done: 'Import complete',
-    doneMessage: 'Home now shows when each tank is next due.',
+    doneMessage: 'Home now shows each tank’s due date.',
     showDeadlines: 'See deadlines',
   },
   search: {

@@ -21,16 +21,15 @@ export default {
     steps: {
       arrange: {
         title: '貯水槽1基につき1行',
-        message: '列の順序は自由。必須は物件名だけです。',
+        message: '列順は自由、必須は物件名のみ',
       },
       save: {
         title: 'CSV形式で保存',
-        message: 'Excelの保存形式で「CSV」を選びます。',
+        message: 'Excelで「CSV」形式を選択',
       },
       choose: {
         title: 'ここでファイルを選択',
-        message:
-          '{{megabytes}} MB・{{maxRowCount, number}}行まで取り込めます。',
+        message: '{{megabytes}} MB・{{maxRowCount, number}}行まで',
       },
     },
     template: 'ひな形',
@@ -42,7 +41,7 @@ export default {
       checking: '内容を確認しています',
       importing: '取り込んでいます',
     },
-    failed: 'このファイルは取り込めませんでした',
+    failed: '取り込めませんでした',
     nothingChanged: '取り込みが完了するまで、台帳は変更されません。',
     fields: {
       clientName: '顧客名',
@@ -58,7 +57,7 @@ export default {
     },
     mappingTitle: '列の割り当て',
     mappingIntro:
-      '各項目が入っている列を選んでください。選ばなかった列は取り込まれません。',
+      '各項目が入っている列を選びます。選ばない列は取り込みません。',
     headerRow: '見出しの行',
     noHeaderRow: '見出しなし',
     notImported: '取り込まない',
@@ -97,7 +96,7 @@ export default {
     seePlans: 'プランを見る',
     importRows: '{{count}}行を取り込む',
     done: '取り込みが完了しました',
-    doneMessage: '次回の清掃期限はホームで確認できます。',
+    doneMessage: '清掃期限はホームに表示されます。',
     showDeadlines: '期限を確認',
   },
   search: {

@@ -25,6 +25,7 @@ import {useText} from '../../languages/useText';
 import {useCountExportRecordsQuery} from '../../store/transferApi';
 import {RECORD_ICONS} from '../../theme/recordIcons';
 import {useColors} from '../../theme/ThemeContext';
+import {TaskBody} from '../shared/TaskBody';
 import {ReadyFile} from './ReadyFile';
 
 const TABLE_GROUPS = {registers: REGISTER_TABLES, jobs: JOB_TABLES};
@@ -105,23 +106,25 @@ export function CsvExportScreen() {
           onExportAll={() => exportTables(Object.keys(EXPORT_TABLES))}
         />
       }>
-      <QueryView query={countsQuery}>
-        {counts => (
-          <ScrollBody>
-            <AppText variant="secondary">{t('csvExport.intro')}</AppText>
-            {Object.entries(TABLE_GROUPS).map(([group, tables]) => (
-              <Fragment key={group}>
-                <SectionTitle>{t(`csvExport.groups.${group}`)}</SectionTitle>
-                <RowGroup>
-                  {Object.keys(tables).map(table =>
-                    renderTable(table, counts[table]),
-                  )}
-                </RowGroup>
-              </Fragment>
-            ))}
-          </ScrollBody>
-        )}
-      </QueryView>
+      <TaskBody isRunning={task.status === 'running'}>
+        <QueryView query={countsQuery}>
+          {counts => (
+            <ScrollBody>
+              <AppText variant="secondary">{t('csvExport.intro')}</AppText>
+              {Object.entries(TABLE_GROUPS).map(([group, tables]) => (
+                <Fragment key={group}>
+                  <SectionTitle>{t(`csvExport.groups.${group}`)}</SectionTitle>
+                  <RowGroup>
+                    {Object.keys(tables).map(table =>
+                      renderTable(table, counts[table]),
+                    )}
+                  </RowGroup>
+                </Fragment>
+              ))}
+            </ScrollBody>
+          )}
+        </QueryView>
+      </TaskBody>
     </Screen>
   );
 }
