@@ -217,6 +217,20 @@ test('a tap on one deadline’s reminder opens its record', async () => {
   expect(await screen.findByText(CHEMICAL_NOTE)).toBeOnTheScreen();
 });
 
+test('a tap on a reminder closes an open sheet', async () => {
+  const {adapters} = await renderWithReminders();
+  await pressControl('Settings', 'tab');
+  await pressControl(/^Language, /);
+  await screen.findAllByRole('radio');
+
+  act(() => adapters.notifications.pressNotification('reminder-2027-01-20'));
+  await screen.findByText(CHEMICAL_NOTE);
+
+  expect(
+    screen.queryAllByRole('radio', {includeHiddenElements: true}),
+  ).toHaveLength(0);
+});
+
 test('a tap on a reminder of several deadlines returns to Home', async () => {
   const {adapters} = await renderWithReminders(async services => {
     await seedChemical(services);

@@ -1,4 +1,6 @@
+import {NavigationContext} from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
+import {useContext, useEffect} from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -22,6 +24,14 @@ export function Sheet({title, onClose, footer, isTall = false, children}) {
   const {t} = useText();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const navigation = useContext(NavigationContext);
+
+  // A notification tap can open another screen, which the modal would cover.
+  useEffect(
+    () => navigation?.addListener('blur', onClose),
+    [navigation, onClose],
+  );
+
   return (
     <Modal
       transparent

@@ -1,13 +1,13 @@
 import {REQUIRED_TRAINING_MINUTES, toHours} from '../domain/training';
 
 /** Returns the `title` and `detail` that name a deadline. `text` is from `useText`. */
-export function describeDeadline(deadline, {t, formatTank}) {
-  const {deadlineType, name, tankKind, tankName, lot} = deadline;
+export function describeDeadline(deadline, {t, formatJobTank}) {
+  const {deadlineType, name, lot} = deadline;
   switch (deadlineType) {
     case 'cleaning':
       return {
         title: name,
-        detail: formatTank({kind: tankKind, name: tankName}),
+        detail: formatJobTank(deadline),
       };
     case 'registration':
       return {

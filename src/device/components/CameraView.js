@@ -1,5 +1,4 @@
-import {useEffect, useImperativeHandle, useRef, useState} from 'react';
-import {AppState} from 'react-native';
+import {useImperativeHandle, useRef, useState} from 'react';
 import {
   Camera,
   CommonResolutions,
@@ -12,15 +11,6 @@ const PHOTO_OPTIONS = {
   targetResolution: CommonResolutions.QHD_4_3,
 };
 
-function useIsInForeground() {
-  const [appState, setAppState] = useState(AppState.currentState);
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', setAppState);
-    return () => subscription.remove();
-  }, []);
-  return appState !== 'background';
-}
-
 export function CameraView({
   isActive,
   isTorchOn,
@@ -31,9 +21,7 @@ export function CameraView({
 }) {
   const cameraRef = useRef(null);
   const photoOutput = usePhotoOutput(PHOTO_OPTIONS);
-  const isInForeground = useIsInForeground();
   const [isTorchAvailable, setIsTorchAvailable] = useState(false);
-  const shouldRun = isActive && isInForeground;
   const torchMode = isTorchOn ? 'on' : 'off';
 
   useImperativeHandle(
@@ -61,9 +49,9 @@ export function CameraView({
       ref={cameraRef}
       device="back"
       outputs={[photoOutput]}
-      isActive={shouldRun}
+      isActive={isActive}
       // Setting any mode fails on a stopped session or without a torch.
-      torchMode={shouldRun && isTorchAvailable ? torchMode : undefined}
+      torchMode={isActive && isTorchAvailable ? torchMode : undefined}
       // The preview shows the whole frame that the photo will hold.
       resizeMode="contain"
       enableNativeTapToFocusGesture

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Download from 'lucide-react-native/icons/download';
 import ImageOff from 'lucide-react-native/icons/image-off';
@@ -8,6 +7,7 @@ import {RowGroup} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {ListRow} from '../../components/ListRow';
 import {SectionTitle} from '../../components/SectionTitle';
+import {usePushScreen} from '../../hooks/usePushScreen';
 import {useText} from '../../languages/useText';
 import {ArchiveCard} from './ArchiveCard';
 import {PhotoProblems} from './PhotoProblems';
@@ -16,7 +16,7 @@ const MAX_LISTED_JOB_COUNT = 20;
 
 function AffectedJobs({jobs}) {
   const {t, formatDate, joinDetails} = useText();
-  const navigation = useNavigation();
+  const pushScreen = usePushScreen();
   const unlistedCount = jobs.length - MAX_LISTED_JOB_COUNT;
   return (
     <>
@@ -33,7 +33,7 @@ function AffectedJobs({jobs}) {
               t('common.photoCount', {count: job.photoCount}),
             )}
             onPress={() =>
-              navigation.push('JobWorkspace', {jobId: job.id, segment: 'steps'})
+              pushScreen('JobWorkspace', {jobId: job.id, segment: 'steps'})
             }
           />
         ))}

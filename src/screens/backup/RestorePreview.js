@@ -1,6 +1,6 @@
-import {useNavigation} from '@react-navigation/native';
 import {Button} from '../../components/Button';
 import {Notice} from '../../components/Notice';
+import {usePushScreen} from '../../hooks/usePushScreen';
 import {useText} from '../../languages/useText';
 import {ArchiveCard} from './ArchiveCard';
 import {CountComparison} from './CountComparison';
@@ -9,7 +9,7 @@ import {PhotoProblems} from './PhotoProblems';
 /** What a picked backup would replace. Its actions are hidden while `isRunning`. */
 export function RestorePreview({candidate, isRunning, onChooseAnother}) {
   const {t, formatTimestamp} = useText();
-  const navigation = useNavigation();
+  const pushScreen = usePushScreen();
   const {fileName, byteSize, manifest, phoneCounts, newerJobCount} = candidate;
   const hasPhoneData = Object.values(phoneCounts).some(count => count > 0);
   return (
@@ -30,7 +30,7 @@ export function RestorePreview({candidate, isRunning, onChooseAnother}) {
             <Button
               variant="outline"
               label={t('restore.backUpFirst')}
-              onPress={() => navigation.push('Backup')}
+              onPress={() => pushScreen('Backup')}
             />
           )}
         </Notice>

@@ -10,17 +10,13 @@ import {useReport} from './useReport';
 
 export function ReportPreviewScreen({route}) {
   const {jobId} = route.params;
-  const {t, formatTank, joinDetails} = useText();
+  const {t, formatJobTank, joinDetails} = useText();
   const {data: visitJobs = []} = useListVisitJobsQuery(jobId);
   const [isVisit, setIsVisit] = useState(false);
   const report = useReport({jobId, isVisit});
   const job = visitJobs.find(each => each.id === jobId);
   const subtitle =
-    job &&
-    joinDetails(
-      job.propertyName,
-      !isVisit && formatTank({kind: job.tankKind, name: job.tankName}),
-    );
+    job && joinDetails(job.propertyName, !isVisit && formatJobTank(job));
 
   return (
     <Screen

@@ -122,7 +122,7 @@ export function RecordField({
       value.includes(id) ? value.filter(each => each !== id) : [...value, id],
     );
   const names = records
-    .filter(record => selectedIds.includes(record.id))
+    .filter(({id}) => selectedIds.includes(id) && !excludedIds?.includes(id))
     .map(record => record.name);
   return (
     <>

@@ -1,15 +1,15 @@
-import {useNavigation} from '@react-navigation/native';
 import {useSelector} from 'react-redux';
 import {Button} from '../../components/Button';
 import {Notice} from '../../components/Notice';
 import {findExceededTypes, getLimits} from '../../domain/limits';
+import {usePushScreen} from '../../hooks/usePushScreen';
 import {useText} from '../../languages/useText';
 import {selectEntitlement} from '../../store/entitlementSlice';
 
 /** Offers the import, or the Paywall when the plan cannot hold the whole file. */
 export function PreviewFooter({preview, onImport, onChooseFile}) {
   const {t, joinList} = useText();
-  const navigation = useNavigation();
+  const pushScreen = usePushScreen();
   const limits = getLimits(useSelector(selectEntitlement));
   const {newRows, addedCounts, currentCounts} = preview;
   const totalCounts = Object.fromEntries(
@@ -55,9 +55,7 @@ export function PreviewFooter({preview, onImport, onChooseFile}) {
       />
       <Button
         label={t('csvImport.seePlans')}
-        onPress={() =>
-          navigation.push('Paywall', {limitType: exceededTypes[0]})
-        }
+        onPress={() => pushScreen('Paywall', {limitType: exceededTypes[0]})}
       />
     </>
   );

@@ -1,5 +1,5 @@
-import {useNavigation} from '@react-navigation/native';
 import {ListRow} from '../../components/ListRow';
+import {usePushScreen} from '../../hooks/usePushScreen';
 import {useText} from '../../languages/useText';
 import {RECORD_ICONS} from '../../theme/recordIcons';
 import {JobRow} from '../shared/JobRow';
@@ -21,7 +21,7 @@ const TEXT_GETTERS = {
 export function SearchResultRow({type, record}) {
   const text = useText();
   const {t, formatDate, formatJobTank, joinDetails} = text;
-  const navigation = useNavigation();
+  const pushScreen = usePushScreen();
   if (type === 'job') {
     const subtitle = [
       joinDetails(record.reportNumber, formatDate(record.workDate)),
@@ -34,7 +34,7 @@ export function SearchResultRow({type, record}) {
       icon={RECORD_ICONS[type]}
       tone={record.isArchived ? 'neutral' : 'accent'}
       badge={record.isArchived ? {label: t('search.archived')} : undefined}
-      onPress={() => navigation.push('RecordDetail', {type, id: record.id})}
+      onPress={() => pushScreen('RecordDetail', {type, id: record.id})}
       {...TEXT_GETTERS[type](record, text)}
     />
   );

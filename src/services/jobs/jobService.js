@@ -4,7 +4,6 @@ import {
   selectJobRecord,
   selectJobSubjects,
 } from '../../database/jobRecord';
-import {selectScopeContents} from '../../database/jobScopes';
 import {
   selectCurrentJobId,
   selectJobSummaries,
@@ -20,6 +19,7 @@ import {getEndAtCompletion} from '../../domain/jobTimes';
 import {parseInput} from '../../domain/validation';
 import {isReadingBlank} from '../../domain/waterReadings';
 import {insertDraftJob, requireRecord} from './jobCreation';
+import {deleteJobScope} from './jobDeletion';
 import {assertTimeOrder, selectOpenJob} from './jobEditing';
 import {selectJobProposal} from './jobProposal';
 
@@ -31,7 +31,7 @@ export function createJobService({
   photoStore,
   jobEditor,
 }) {
-  const {clock, fileSystem} = adapters;
+  const {clock} = adapters;
 
   /** Creates one draft for each tank, receiving tanks first, and resolves their ids. */
   async function createJobs(input) {
@@ -104,17 +104,12 @@ export function createJobService({
     });
   }
 
-  async function deleteJob(jobId) {
-    await fileSystem.deletePath(paths.reportsDirectory);
-    await photoStore.releasePhotos(async transaction => {
-      const {photoPaths, sealPaths} = await selectScopeContents(
-        transaction,
-        'job',
-        jobId,
-      );
-      await deleteRows(transaction, 'jobs', {id: jobId});
-      return [...photoPaths, ...sealPaths];
-    });
+  function deleteJob(id) {
+    return deleteJobScope(
+      {adapters, paths, photoStore},
+      {type: 'job', id},
+      transaction => deleteRows(transaction, 'jobs', {id}),
+    );
   }
 
   /** Resolves the water readings that the other jobs of the visit have recorded. */

@@ -16,6 +16,7 @@ import {createRegisterSchema} from '../../domain/registerSchemas';
 import {parseInput} from '../../domain/validation';
 import {createUuid} from '../createUuid';
 import {requireRecord} from '../jobs/jobCreation';
+import {deleteJobScope} from '../jobs/jobDeletion';
 
 /** Adds, edits, archives and deletes a record of any type in `REGISTER_SCHEMAS`. */
 export function createRegisterService({
@@ -25,7 +26,7 @@ export function createRegisterService({
   photoStore,
   limits,
 }) {
-  const {clock, fileSystem} = adapters;
+  const {clock} = adapters;
   const getTimestamp = () => toTimestamp(clock.getNow());
   const parseFields = (type, fields) =>
     parseInput(createRegisterSchema(type, toDate(clock.getNow())), fields);
@@ -110,20 +111,16 @@ export function createRegisterService({
     },
 
     async deleteRecord(type, id) {
-      if (!isJobScope(type)) {
-        await deleteRecord(database, type, id);
-        return;
-      }
-      await fileSystem.deletePath(paths.reportsDirectory);
-      await photoStore.releasePhotos(async transaction => {
-        const {photoPaths, sealPaths} = await selectScopeContents(
-          transaction,
-          type,
-          id,
+      const deleteRow = executor => deleteRecord(executor, type, id);
+      if (isJobScope(type)) {
+        await deleteJobScope(
+          {adapters, paths, photoStore},
+          {type, id},
+          deleteRow,
         );
-        await deleteRecord(transaction, type, id);
-        return [...photoPaths, ...sealPaths];
-      });
+      } else {
+        await deleteRow(database);
+      }
     },
   };
 }

@@ -22,7 +22,7 @@ export function NewJobForm({header, tankId, proposal}) {
   const navigation = useNavigation();
   const today = useToday();
   const [createJobs, {isSuccess}] = useCreateJobsMutation();
-  const {control, handleSubmit, formState} = useForm({
+  const {control, handleSubmit, formState, getValues, setValue} = useForm({
     resolver: valibotResolver(NEW_JOBS_SCHEMA),
     defaultValues: {
       tankIds: tankId ? [tankId] : [],
@@ -45,6 +45,16 @@ export function NewJobForm({header, tankId, proposal}) {
     const {data: jobIds} = await createJobs(fields);
     if (jobIds) {
       openJob(jobIds[0]);
+    }
+  }
+
+  // One lot usually serves both stages, so a choice also fills a blank stage.
+  function selectDisinfectant(selectedStage, chemicalId) {
+    for (const stage of DISINFECTION_STAGES) {
+      const name = `chemicalIds.${stage}`;
+      if (stage === selectedStage || !getValues(name)) {
+        setValue(name, chemicalId, {shouldDirty: true});
+      }
     }
   }
 
@@ -103,6 +113,7 @@ export function NewJobForm({header, tankId, proposal}) {
             control={control}
             name={`chemicalIds.${stage}`}
             component={DisinfectantField}
+            onChange={chemicalId => selectDisinfectant(stage, chemicalId)}
             label={t(`terms.stage.${stage}`)}
           />
         ))}

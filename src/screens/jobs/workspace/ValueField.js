@@ -144,7 +144,7 @@ export function ValueField({
               {unit ? <AppText color="textMuted">{unit}</AppText> : null}
               <IconButton
                 icon={Check}
-                color="accent"
+                color={input.error ? 'textMuted' : 'accent'}
                 label={t('jobs.value.record', {label})}
                 onPress={finishTyping}
                 style={styles.record}
