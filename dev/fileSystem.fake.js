@@ -1,8 +1,7 @@
-import {createHash} from 'node:crypto';
-import {constants, createReadStream, existsSync} from 'node:fs';
+import {subtle} from 'node:crypto';
+import {constants, existsSync} from 'node:fs';
 import fs from 'node:fs/promises';
 import {join} from 'node:path';
-import {pipeline} from 'node:stream/promises';
 import {assertPathMissing} from './support/paths';
 
 function assertEncoding(encoding) {
@@ -47,10 +46,10 @@ export function createFakeFileSystem({storage}) {
       await fs.mkdir(path, {recursive: true});
     },
 
+    // Web Crypto hashes off the JavaScript thread, as the phones do.
     async hashFile(path) {
-      const hash = createHash('sha256');
-      await pipeline(createReadStream(path), hash);
-      return hash.digest('hex');
+      const digest = await subtle.digest('SHA-256', await fs.readFile(path));
+      return Buffer.from(digest).toString('hex');
     },
 
     async listDirectory(path) {
