@@ -20,7 +20,7 @@ export function decodeIssue(message) {
 /** Returns the output of `schema`, or throws its first issue as an `AppError`. */
 export function parseInput(schema, input) {
   const result = v.safeParse(schema, input, {
-    message: encodeIssue('invalid_value'),
+    message: () => encodeIssue('invalid_value'),
   });
   if (result.success) {
     return result.output;

@@ -1,7 +1,16 @@
+function createHexDigits(digitCount) {
+  const value = Math.floor(Math.random() * 16 ** digitCount);
+  return value.toString(16).padStart(digitCount, '0');
+}
+
 /** Returns a version 4 UUID. Ids are no secrets, and Hermes has no `crypto`. */
 export function createUuid() {
-  return 'xxxxxxxx-xxxx-4xxx-yxxx-xxxxxxxxxxxx'.replace(/[xy]/g, symbol => {
-    const digit = Math.floor(Math.random() * 16);
-    return (symbol === 'x' ? digit : 8 + (digit % 4)).toString(16);
-  });
+  const variantDigit = '89ab'[Math.floor(Math.random() * 4)];
+  return [
+    createHexDigits(8),
+    createHexDigits(4),
+    `4${createHexDigits(3)}`,
+    `${variantDigit}${createHexDigits(3)}`,
+    createHexDigits(12),
+  ].join('-');
 }
