@@ -55,6 +55,13 @@ test('the preview opens on the problems, by row and column', async () => {
   ).toBeOnTheScreen();
 });
 
+test('a tank without a kind is not imported until a kind is chosen', async () => {
+  await startImport('Property,Capacity\nAoba Heights,24');
+  expect(
+    await screen.findByRole('button', {name: 'Import 1 row'}),
+  ).toBeDisabled();
+});
+
 test('a column with an unknown header is mapped by the user', async () => {
   await startImport('Site,Kind\nAoba Heights,Receiving');
   await pressControl('Property, Select');

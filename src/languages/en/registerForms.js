@@ -59,7 +59,7 @@ export default {
       propertyId: 'Property',
       propertyName: 'Property name',
       location: 'Location',
-      contaminationRisk: 'Risk of contamination',
+      contaminationRisk: 'Contamination risk',
       accessNotes: 'Access notes',
       kind: 'Kind',
       tankName: 'Tank name',

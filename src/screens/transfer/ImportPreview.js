@@ -53,7 +53,7 @@ function DefaultKindField({count, ...choiceProps}) {
     label: t(`terms.tankKind.${value}`),
   }));
   return (
-    <Field label={label}>
+    <Field label={label} error={!choiceProps.value && t('errors.required')}>
       <ChoiceGroup label={label} options={options} {...choiceProps} />
     </Field>
   );
@@ -72,7 +72,7 @@ export function ImportPreview({flow}) {
   const [group, setGroup] = useState(
     GROUP_PRIORITY.find(each => rowCounts[each] > 0) ?? 'new',
   );
-  const [defaultKind, setDefaultKind] = useState(TANK_KINDS[0]);
+  const [defaultKind, setDefaultKind] = useState(null);
   const sections = useMemo(() => {
     const items = {new: newRows, existing: existingRows, invalid: errors}[
       group
@@ -120,6 +120,7 @@ export function ImportPreview({flow}) {
   const footer = (
     <PreviewFooter
       preview={preview}
+      isKindNeeded={missingKindCount > 0 && !defaultKind}
       onImport={() => flow.importRows(defaultKind)}
       onChooseFile={flow.chooseFile}
     />

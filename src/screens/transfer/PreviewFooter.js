@@ -7,7 +7,7 @@ import {useText} from '../../languages/useText';
 import {selectEntitlement} from '../../store/entitlementSlice';
 
 /** Offers the import, or the Paywall when the plan cannot hold the whole file. */
-export function PreviewFooter({preview, onImport, onChooseFile}) {
+export function PreviewFooter({preview, isKindNeeded, onImport, onChooseFile}) {
   const {t, joinList} = useText();
   const pushScreen = usePushScreen();
   const limits = getLimits(useSelector(selectEntitlement));
@@ -39,6 +39,7 @@ export function PreviewFooter({preview, onImport, onChooseFile}) {
     return (
       <Button
         label={t('csvImport.importRows', {count: newRows.length})}
+        isDisabled={isKindNeeded}
         onPress={onImport}
       />
     );
