@@ -25,6 +25,8 @@ const APP_TEST_DIRECTORIES =
 
 module.exports = {
   testTimeout: 120000,
+  // A worker keeps the modules of every file it has run, and would exhaust its heap.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...sharedOptions,

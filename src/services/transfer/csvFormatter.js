@@ -22,7 +22,7 @@ const TIMESTAMP_COLUMNS = ['startAt', 'endAt', 'completedAt', 'archivedAt'];
 /** A lookup in i18next costs more than the rest of a row, and few keys occur. */
 function createCachedTranslator(t) {
   const texts = new Map();
-  return function translate(key, threshold) {
+  return function translateKey(key, threshold) {
     const cacheKey = `${key} ${threshold}`;
     if (!texts.has(cacheKey)) {
       texts.set(cacheKey, t(key, {threshold}));
