@@ -39,12 +39,13 @@ export async function recordSampleJob(services, adapters, options) {
   const {clock, camera} = adapters;
   const {jobs, jobEntries, stepPhotos} = services;
   const initialNow = clock.getNow();
+  const usualStartMs = parseDate(workDate).getTime() + START_MINUTE * MINUTE_MS;
+  // An open job that started later than now could not be completed.
+  const startMs = isCompleted
+    ? usualStartMs
+    : Math.min(usualStartMs, initialNow.getTime());
   const setElapsedMinutes = minutes =>
-    clock.setNow(
-      new Date(
-        parseDate(workDate).getTime() + (START_MINUTE + minutes) * MINUTE_MS,
-      ),
-    );
+    clock.setNow(new Date(startMs + minutes * MINUTE_MS));
 
   setElapsedMinutes(0);
   const [jobId] = await jobs.createJobs({
